@@ -1,0 +1,45 @@
+import { ApiError } from '../api-error';
+import { idsOf } from '../collections';
+import { findHistories } from '../db/histories';
+import type { Tables } from '../db/tables';
+import type { Caller } from './caller';
+
+/** A student whom the caller may see. Reads take one of these, never a bare id. */
+export type LinkedStudent = Pick<Tables['students'], 'id' | 'name' | 'rollNo'> & {
+  memberships: Tables['memberships'][];
+};
+
+/** The one place that decides whom an account may see. In the order of their first load. */
+export function linkedStudents(caller: Caller): Promise<LinkedStudent[]> {
+  const { sql, schoolId, accountId } = caller;
+  return caller.remember(['students', accountId], async () => {
+    const students = await sql
+      .selectFrom('links')
+      .innerJoin('students', (join) =>
+        join
+          .onRef('students.schoolId', '=', 'links.schoolId')
+          .onRef('students.id', '=', 'studentId'),
+      )
+      .select(['id', 'name', 'rollNo'])
+      .where('links.schoolId', '=', schoolId)
+      .where('accountId', '=', accountId)
+      .orderBy('position')
+      .execute();
+    const histories = await findHistories(caller, 'memberships', idsOf(students));
+    return students.map((student) => ({
+      ...student,
+      memberships: histories.get(student.id) ?? [],
+    }));
+  });
+}
+
+/** An item of a student who is not linked is refused as `not_found`, as if it did not exist. */
+export async function requireStudent(
+  caller: Caller,
+  studentId: string | undefined,
+  refusal: 'access_denied' | 'not_found' = 'access_denied',
+): Promise<LinkedStudent> {
+  const student = (await linkedStudents(caller)).find(({ id }) => id === studentId);
+  if (!student) throw new ApiError(refusal);
+  return student;
+}

@@ -1,0 +1,28 @@
+import { sql as raw } from 'kysely';
+
+import { firstTables } from './migrations/first-tables';
+import type { Sql } from './tables';
+
+/** Append only. Each is a list of statements that both databases run. */
+const MIGRATIONS = [firstTables];
+
+/**
+ * Runs inside the caller's transaction. Kysely's migrator uses none on SQLite, where a crash would
+ * then leave half a schema.
+ */
+export async function migrate(sql: Sql): Promise<void> {
+  await raw`create table if not exists "schemaVersion" (version integer primary key)`.execute(sql);
+  const applied = await sql.selectFrom('schemaVersion').select('version').execute();
+  if (applied.length > MIGRATIONS.length) {
+    throw new Error('This database was written by a newer School Diary. Upgrade to open it.');
+  }
+
+  for (const [index, statements] of MIGRATIONS.entries()) {
+    if (index < applied.length) continue;
+    for (const statement of statements) await raw.raw(statement).execute(sql);
+    await sql
+      .insertInto('schemaVersion')
+      .values({ version: index + 1 })
+      .execute();
+  }
+}

@@ -1,0 +1,51 @@
+import type { EventPage, SchoolEvent } from '@/src/types/events';
+
+import { linkedStudents } from '../auth/access';
+import type { Caller } from '../auth/caller';
+import { authenticate } from '../auth/sessions';
+import { idsOf } from '../collections';
+import type { Services } from '../services';
+import type { EventWatcher } from './watcher';
+
+/** One `changed` for a student says as much as ten. */
+function withoutRepeats(events: SchoolEvent[]): SchoolEvent[] {
+  const lastChanges = new Map(
+    events.filter(({ kind }) => kind === 'changed').map((event) => [event.studentId, event]),
+  );
+  return events.filter(
+    (event) => event.kind !== 'changed' || lastChanges.get(event.studentId) === event,
+  );
+}
+
+/** Up to the caller's `sequence`, which is therefore the cursor that follows them. */
+async function eventsAfter(caller: Caller, after: number): Promise<SchoolEvent[]> {
+  if (after >= caller.sequence) return [];
+  const rows = await caller.sql
+    .selectFrom('events')
+    .select('event')
+    .where('schoolId', '=', caller.schoolId)
+    .where('accountId', '=', caller.accountId)
+    .where((eb) => eb.between('sequence', after + 1, caller.sequence))
+    .orderBy('sequence')
+    .orderBy('position')
+    .execute();
+  const visible = new Set([null, ...idsOf(await linkedStudents(caller))]);
+  const events = rows.map((row) => JSON.parse(row.event) as SchoolEvent);
+  return withoutRepeats(events.filter((event) => visible.has(event.studentId)));
+}
+
+/** Answers as soon as there are events after the cursor, or when `over` aborts. */
+export async function pollEvents(
+  services: Services,
+  watcher: EventWatcher,
+  { caller, after, over }: { caller: Caller; after: number | undefined; over: AbortSignal },
+): Promise<EventPage> {
+  const cursor = String(caller.sequence);
+  // A cursor from the future, as after a restore from backup, starts afresh too.
+  if (after === undefined || after > caller.sequence) return { events: [], cursor };
+
+  const events = await eventsAfter(caller, after);
+  if (events.length > 0 || !(await watcher.wait(caller, over))) return { events, cursor };
+  const woken = await authenticate(services, caller.tokenHash);
+  return pollEvents(services, watcher, { caller: woken, after: caller.sequence, over });
+}

@@ -1,0 +1,32 @@
+import type { SchoolEvent } from '@/src/types/events';
+
+import { saveRows } from '../db/bulk';
+import type { SchoolWrite } from '../db/database';
+import { instant } from '../time';
+
+type WithoutId<Event> = Event extends unknown ? Omit<Event, 'id'> : never;
+export type NewEvent = WithoutId<SchoolEvent>;
+export type AddressedEvent = { accountId: string; event: NewEvent };
+
+export function changed(studentId: string | null): NewEvent {
+  return { kind: 'changed', studentId };
+}
+
+/** Call it once in a transaction: an event's id is its place there. */
+export async function raiseEvents(
+  write: SchoolWrite,
+  now: Date,
+  events: readonly AddressedEvent[],
+): Promise<void> {
+  const { schoolId, sequence } = write;
+  const createdAt = instant(now);
+  const rows = events.map(({ accountId, event }, position) => ({
+    schoolId,
+    sequence,
+    position,
+    accountId,
+    event: JSON.stringify({ id: `${sequence}-${position}`, ...event }),
+    createdAt,
+  }));
+  await saveRows(write, 'events', rows);
+}

@@ -1,0 +1,22 @@
+import type { Attendance } from '@/src/types/attendance';
+
+import type { LinkedStudent } from '../auth/access';
+import type { Caller } from '../auth/caller';
+import { versionedAnswer } from './answer';
+import type { Answer } from './answer';
+import { academicYearOf } from './school';
+
+export function readAttendance(caller: Caller, student: LinkedStudent): Promise<Answer> {
+  return caller.remember(['attendance', student.id], async () => {
+    const year = await academicYearOf(caller);
+    const records = await caller.sql
+      .selectFrom('attendance')
+      .select(['date', 'status'])
+      .where('schoolId', '=', caller.schoolId)
+      .where('studentId', '=', student.id)
+      .where((eb) => eb.between('date', year.validFrom, year.validTo))
+      .orderBy('date')
+      .execute();
+    return versionedAnswer<Attendance>({ records });
+  });
+}

@@ -1,0 +1,37 @@
+import type { Account, Profile } from '@/src/types/profile';
+
+import { ApiError } from '../api-error';
+import { linkedStudents } from '../auth/access';
+import type { Caller } from '../auth/caller';
+import { nearestForm } from '../spans';
+import { dateAt } from '../time';
+import { readSchool } from './school';
+
+function readAccount({ sql, schoolId, accountId, remember }: Caller): Promise<Account> {
+  return remember(['account', accountId], () =>
+    sql
+      .selectFrom('accounts')
+      .select(['id', 'role', 'email', 'displayName', 'schoolId'])
+      .where('schoolId', '=', schoolId)
+      .where('id', '=', accountId)
+      .executeTakeFirstOrThrow(() => new ApiError('unauthenticated')),
+  );
+}
+
+export async function readProfile(caller: Caller): Promise<Profile> {
+  const school = await readSchool(caller);
+  const today = dateAt(school.timeZone, caller.now);
+  const students = (await linkedStudents(caller)).flatMap(({ id, name, rollNo, memberships }) => {
+    const current = nearestForm(memberships, today);
+    if (!current) return [];
+    return {
+      id,
+      schoolId: school.id,
+      name,
+      className: current.className,
+      section: current.section,
+      rollNo,
+    };
+  });
+  return { account: await readAccount(caller), students, school };
+}

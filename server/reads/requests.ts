@@ -1,0 +1,16 @@
+import type { Requests } from '@/src/types/requests';
+
+import type { LinkedStudent } from '../auth/access';
+import type { Caller } from '../auth/caller';
+import { findThreads } from '../requests/threads';
+import { versionedAnswer } from './answer';
+import type { Answer } from './answer';
+
+/** Not cached: requests change without a load. */
+export async function readRequests(caller: Caller, student: LinkedStudent): Promise<Answer> {
+  const requests = await findThreads(caller, {
+    accountId: caller.accountId,
+    studentId: student.id,
+  });
+  return versionedAnswer<Requests>({ requests });
+}

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { deletedRowSchemas, LIST_NAMES, rowSchemas, schoolRowSchema } from './document';
+import type { ListName, Records } from './document';
+import { checkKeys } from './keys';
+import { documentError, Problems } from './problems';
+
+type Fields = Record<string, unknown>;
+
+const explain: z.core.$ZodErrorMap = (issue) => {
+  if (issue.input === undefined) return 'Is required';
+  if (issue.code !== 'invalid_format') return undefined;
+  if (issue.format === 'date') return 'Use a real date as YYYY-MM-DD';
+  return issue.format === 'datetime' ? 'Use a time such as 2027-01-11T08:30:00Z' : undefined;
+};
+
+function isObject(value: unknown): value is Fields {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function parseRow(
+  schema: z.ZodType,
+  row: unknown,
+  list: string,
+  index: number | null,
+  problems: Problems,
+): unknown {
+  const { data, error } = z.safeParse(schema, row, { error: explain });
+  for (const issue of error?.issues ?? []) {
+    if (issue.code === 'unrecognized_keys') {
+      for (const field of issue.keys)
+        problems.add(list, index, field, 'Is not a field of this list');
+    } else {
+      problems.add(
+        list,
+        index,
+        issue.path.length > 0 ? String(issue.path[0]) : null,
+        issue.message,
+      );
+    }
+  }
+  return data;
+}
+
+// Row by row, so that a large document can be given up after its first problems.
+function parseLists(
+  lists: Fields,
+  schemas: Record<ListName, z.ZodType>,
+  prefix: string,
+  problems: Problems,
+): Fields {
+  const parsed: Fields = {};
+  for (const [name, rows] of Object.entries(lists)) {
+    const list = LIST_NAMES.find((known) => known === name);
+    if (!list) {
+      problems.add(prefix + name, null, null, `Is not one of ${LIST_NAMES.join(', ')}`);
+    } else if (Array.isArray(rows)) {
+      parsed[list] = rows.map((row, i) => parseRow(schemas[list], row, prefix + list, i, problems));
+    } else if (rows !== undefined) {
+      problems.add(prefix + list, null, null, 'Must be a list');
+    }
+  }
+  return parsed;
+}
+
+/** Checks all that can be checked without the database. */
+export function parseRecords(document: unknown, schoolId: string): Records {
+  if (!isObject(document)) throw documentError('Must be a JSON object');
+  const { school, deleted = {}, ...lists } = document;
+  if (!isObject(deleted)) throw documentError('"deleted" must be an object of lists');
+
+  const problems = new Problems();
+  const records = {
+    school: parseRow(schoolRowSchema.optional(), school, 'school', null, problems),
+    ...parseLists(lists, rowSchemas, '', problems),
+    deleted: parseLists(deleted, deletedRowSchemas, 'deleted.', problems),
+  } as Records;
+  problems.throwIfAny();
+  checkKeys(records, schoolId, problems);
+  problems.throwIfAny();
+  return records;
+}
+
+export function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+  } catch (error) {
+    throw documentError(`Is not JSON in UTF-8: ${(error as Error).message}`);
+  }
+}

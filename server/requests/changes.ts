@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import type { RemarkRequest, RequestMessage, RequestStatus } from '@/src/types/requests';
+
+import { ApiError } from '../api-error';
+import type { SchoolWrite } from '../db/database';
+import { changed, raiseEvents } from '../events/raise';
+import type { NewEvent } from '../events/raise';
+import { instant } from '../time';
+
+export type TimedWrite = SchoolWrite & { now: Date };
+type Request = Pick<RemarkRequest, 'id' | 'accountId' | 'studentId' | 'status'>;
+
+/** Tells the author, whose other devices may be showing the request. */
+export function tellAuthor(
+  write: TimedWrite,
+  { accountId, studentId }: Request,
+  ...notices: NewEvent[]
+): Promise<void> {
+  const events = [changed(studentId), ...notices].map((event) => ({ accountId, event }));
+  return raiseEvents(write, write.now, events);
+}
+
+export async function setStatus(
+  { sql, schoolId, sequence, now }: TimedWrite,
+  id: string,
+  status: RequestStatus,
+): Promise<void> {
+  await sql
+    .updateTable('requests')
+    .set({ status, sequence, updatedAt: instant(now) })
+    .where('schoolId', '=', schoolId)
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Returns the request's id. */
+export async function addMessage(
+  write: TimedWrite,
+  request: Request,
+  senderType: RequestMessage['senderType'],
+  body: string,
+): Promise<string> {
+  if (request.status === 'closed') throw new ApiError('request_closed');
+  const { sql, schoolId, sequence, now } = write;
+  const { id: requestId, studentId } = request;
+  await sql
+    .insertInto('messages')
+    .values({
+      schoolId,
+      requestId,
+      sequence,
+      id: randomUUID(),
+      senderType,
+      body: body.trim(),
+      createdAt: instant(now),
+    })
+    .execute();
+
+  const isReply = senderType === 'staff';
+  await setStatus(write, requestId, isReply ? 'answered' : 'open');
+  const notices: NewEvent[] = isReply ? [{ kind: 'reply', studentId, itemId: requestId }] : [];
+  await tellAuthor(write, request, ...notices);
+  return requestId;
+}

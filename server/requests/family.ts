@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import { canDeleteRequest, followUpProblem, requestProblems } from '@/src/domain/requests';
+import type { NewRequest, RemarkRequest } from '@/src/types/requests';
+
+import { ApiError } from '../api-error';
+import { requireStudent } from '../auth/access';
+import type { LinkedStudent } from '../auth/access';
+import type { Caller } from '../auth/caller';
+import { findStudentTeacher } from '../reads/timetable';
+import { instant } from '../time';
+import { addMessage, tellAuthor } from './changes';
+import { eraseRequests } from './erase';
+import { sendOnce } from './sends';
+import { requireThread } from './threads';
+
+async function requireOwnThread(caller: Caller, id: string): Promise<RemarkRequest> {
+  const thread = await requireThread(caller, id);
+  if (thread.accountId !== caller.accountId) throw new ApiError('not_found');
+  await requireStudent(caller, thread.studentId, 'not_found');
+  return thread;
+}
+
+async function addressedTeacher(
+  caller: Caller,
+  student: LinkedStudent,
+  draft: NewRequest,
+): Promise<string | null> {
+  if (draft.recipientType === 'admin') return null;
+  const teacher = await findStudentTeacher(caller, student, draft.teacherId ?? '');
+  if (!teacher) throw new ApiError('invalid', "Choose one of the student's teachers.");
+  if (teacher.removed) throw new ApiError('invalid', 'This teacher has left the school.');
+  return teacher.id;
+}
+
+export async function createRequest(
+  caller: Caller,
+  studentId: string,
+  draft: NewRequest,
+  idempotencyKey: string | undefined,
+): Promise<RemarkRequest> {
+  const { sql, schoolId, accountId, sequence, now } = caller;
+  const student = await requireStudent(caller, studentId);
+  const problems = Object.values(requestProblems(draft));
+  if (problems.length > 0) throw new ApiError('invalid', problems.join(' '));
+
+  return sendOnce(
+    caller,
+    { sender: accountId, target: studentId, idempotencyKey, now },
+    async () => {
+      const request = {
+        schoolId,
+        id: randomUUID(),
+        studentId,
+        accountId,
+        recipientType: draft.recipientType,
+        teacherId: await addressedTeacher(caller, student, draft),
+        subject: draft.subject.trim(),
+        status: 'open' as const,
+        createdAt: instant(now),
+        updatedAt: instant(now),
+        sequence,
+      };
+      await sql.insertInto('requests').values(request).execute();
+      return addMessage(caller, request, 'user', draft.message);
+    },
+  );
+}
+
+export async function followUp(
+  caller: Caller,
+  id: string,
+  body: string,
+  idempotencyKey: string | undefined,
+): Promise<RemarkRequest> {
+  const thread = await requireOwnThread(caller, id);
+  const problem = followUpProblem(body);
+  if (problem) throw new ApiError('invalid', problem);
+  const sending = { sender: caller.accountId, target: id, idempotencyKey, now: caller.now };
+  return sendOnce(caller, sending, () => addMessage(caller, thread, 'user', body));
+}
+
+export async function deleteRequest(caller: Caller, id: string): Promise<void> {
+  const thread = await requireOwnThread(caller, id);
+  if (!canDeleteRequest(thread)) {
+    throw new ApiError(thread.status === 'closed' ? 'request_closed' : 'request_answered');
+  }
+  await eraseRequests(caller, caller.now, 'id', [id]);
+  await tellAuthor(caller, thread);
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import type { RemarkRequest } from '@/src/types/requests';
+
+import { TooManyError } from '../api-error';
+import { digest } from '../auth/secrets';
+import { keyOf } from '../collections';
+import type { SchoolScope } from '../db/tables';
+import { HOUR_MS, instant } from '../time';
+import { requireThread } from './threads';
+
+const MESSAGES_AN_HOUR = 60;
+/** No account has the empty id. */
+export const STAFF = '';
+
+type Sending = {
+  /** An account's id, or `STAFF`. */
+  sender: string;
+  /** The student or request written to. A key counts only for that one. */
+  target: string;
+  idempotencyKey: string | undefined;
+  now: Date;
+};
+
+async function checkQuota({ sql, schoolId }: SchoolScope, { sender, now }: Sending): Promise<void> {
+  const lastHour = await sql
+    .selectFrom('sends')
+    .select('createdAt')
+    .where('schoolId', '=', schoolId)
+    .where('sender', '=', sender)
+    .where('createdAt', '>', instant(now, -HOUR_MS))
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const oldest = lastHour[MESSAGES_AN_HOUR - 1];
+  if (oldest) {
+    throw new TooManyError(
+      now,
+      instant(oldest.createdAt, HOUR_MS),
+      'Too many messages. Try again later.',
+    );
+  }
+}
+
+/**
+ * Runs `send`, which returns the request's id, unless the key has been seen. The school's lock is
+ * held, so a retry that races the first attempt finds it done.
+ */
+export async function sendOnce(
+  scope: SchoolScope,
+  sending: Sending,
+  send: () => Promise<string>,
+): Promise<RemarkRequest> {
+  const { sql, schoolId } = scope;
+  const { sender, target, idempotencyKey = randomUUID(), now } = sending;
+  const identity = { schoolId, sender, key: digest(keyOf(target, idempotencyKey)) };
+
+  const earlier = await sql
+    .selectFrom('sends')
+    .select('requestId')
+    .where((eb) => eb.and(identity))
+    .executeTakeFirst();
+  if (earlier) return requireThread(scope, earlier.requestId);
+
+  if (sender !== STAFF) await checkQuota(scope, sending);
+  const requestId = await send();
+  await sql
+    .insertInto('sends')
+    .values({ ...identity, requestId, createdAt: instant(now) })
+    .execute();
+  return requireThread(scope, requestId);
+}

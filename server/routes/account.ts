@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { profileSchema, signInSchema } from '@/src/types/profile';
+
+import { registerDevice } from '../auth/devices';
+import { endSession, writeAs } from '../auth/sessions';
+import { signInWithPassword } from '../auth/sign-in';
+import { noContent } from '../http/api';
+import type { Api } from '../http/api';
+import { PUBLIC } from '../http/authentication';
+import { sendAnswer } from '../http/send-answer';
+import { plainAnswer } from '../reads/answer';
+import { readProfile } from '../reads/profile';
+import type { Services } from '../services';
+import { storableText } from '../text';
+
+const credentialsSchema = z.object({
+  email: storableText.trim().toLowerCase().min(1).max(254),
+  password: z.string().min(1).max(256),
+});
+
+const deviceSchema = z.object({
+  token: storableText.min(1).max(200).describe('A random id of this installation.'),
+  platform: storableText.min(1).max(20),
+});
+
+export function accountRoutes(api: Api, services: Services): void {
+  api.post(
+    '/auth/password',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Sign in with a password',
+        body: credentialsSchema,
+        response: { 200: signInSchema },
+      },
+    },
+    ({ body, ip }) =>
+      signInWithPassword(services, { email: body.email, address: ip }, body.password),
+  );
+
+  api.get(
+    '/me',
+    {
+      schema: {
+        summary: 'The account, its students and their school',
+        response: { 200: profileSchema },
+      },
+    },
+    async ({ caller }, reply) => sendAnswer(reply, plainAnswer(await readProfile(caller))),
+  );
+
+  api.post(
+    '/auth/sign-out',
+    { schema: { summary: 'End the session and its device registration', response: noContent } },
+    async ({ caller }, reply) => {
+      await writeAs(services, caller, endSession);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/devices',
+    {
+      schema: { summary: "Register the session's device", body: deviceSchema, response: noContent },
+    },
+    async ({ caller, body }, reply) => {
+      await writeAs(services, caller, (locked) => registerDevice(locked, body));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { newRequestSchema, remarkRequestSchema } from '@/src/types/requests';
+
+import { writeAs } from '../auth/sessions';
+import { idempotencyHeaders, idParams, noContent } from '../http/api';
+import type { Api } from '../http/api';
+import { createRequest, deleteRequest, followUp } from '../requests/family';
+import type { Services } from '../services';
+import { isStorable, storableText, UNSTORABLE } from '../text';
+
+const draftSchema = newRequestSchema.refine(
+  ({ subject, message }) => [subject, message].every(isStorable),
+  UNSTORABLE,
+);
+
+export function requestRoutes(api: Api, services: Services): void {
+  api.post(
+    '/students/:id/requests',
+    {
+      schema: {
+        summary: 'Send a request',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: draftSchema,
+        response: { 201: remarkRequestSchema },
+      },
+    },
+    async ({ caller, params, body, headers }, reply) => {
+      const request = await writeAs(services, caller, (locked) =>
+        createRequest(locked, params.id, body, headers['idempotency-key']),
+      );
+      return reply.code(201).send(request);
+    },
+  );
+
+  api.post(
+    '/requests/:id/messages',
+    {
+      schema: {
+        summary: 'Follow a request up, which reopens it',
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: z.object({ body: storableText.describe('1 to 1,000 characters after trimming.') }),
+        response: { 200: remarkRequestSchema },
+      },
+    },
+    ({ caller, params, body, headers }) =>
+      writeAs(services, caller, (locked) =>
+        followUp(locked, params.id, body.body, headers['idempotency-key']),
+      ),
+  );
+
+  api.delete(
+    '/requests/:id',
+    {
+      schema: {
+        summary: 'Delete a request that staff have not answered',
+        params: idParams,
+        response: noContent,
+      },
+    },
+    async ({ caller, params }, reply) => {
+      await writeAs(services, caller, (locked) => deleteRequest(locked, params.id));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { errorSchema } from '@/src/types/common';
+
+import { ApiError } from '../api-error';
+import type { Api } from '../http/api';
+import { SCHOOL_KEY } from '../http/authentication';
+import { recordsDocumentSchema, recordsProblemSchema } from '../records/document';
+import { loadResultSchema } from '../records/result';
+import { Uploads } from '../records/uploads';
+import type { Services } from '../services';
+
+const DOCUMENT_BYTES = 50 * 1024 * 1024;
+
+/** Needs a scope of its own: it takes JSON as bytes, to be parsed and checked by the loader. */
+export function schoolRecordsRoute(api: Api, { db, now }: Services): void {
+  const uploads = new Uploads(db, now);
+  api.addHook('onClose', () => uploads.drained());
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
+
+  api.put(
+    '/school/records',
+    {
+      config: SCHOOL_KEY,
+      bodyLimit: DOCUMENT_BYTES,
+      validatorCompiler: () => (value) => ({ value }),
+      schema: {
+        summary: 'Load a records document',
+        body: recordsDocumentSchema,
+        response: {
+          200: loadResultSchema,
+          400: errorSchema.extend({ problems: z.array(recordsProblemSchema).optional() }),
+        },
+      },
+    },
+    ({ schoolId, body }) => {
+      if (!Buffer.isBuffer(body))
+        throw new ApiError('invalid', 'Send the document as application/json.');
+      return uploads.load(schoolId, body);
+    },
+  );
+}
