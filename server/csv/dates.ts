@@ -6,9 +6,8 @@ import { isSchoolDate } from '@/src/domain/calendar';
 import { instantSchema, type BellTime, type SchoolDate } from '@/src/types/common';
 
 import { CellError } from './cell-error';
+import { DATE_ORDERS, type DateOrder } from './date-order';
 
-export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DateSettings = { dateOrder?: DateOrder; timeZone?: string | null };
 
 // Separators become spaces before these are tried.

@@ -1,0 +1,38 @@
+import { readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { build } from 'esbuild';
+
+import { dependencies } from '../package.json';
+
+const thisFile = fileURLToPath(import.meta.url);
+const root = path.resolve(thisFile, '../..');
+
+/** Bundles the command line and its workers into dist/server. */
+export async function buildServer(): Promise<void> {
+  const sources = await readdir(path.join(root, 'server'), { recursive: true });
+  const workers = sources.filter((file) => file.endsWith('.worker.ts'));
+  const outdir = path.join(root, 'dist/server');
+
+  await rm(outdir, { recursive: true, force: true });
+  await build({
+    absWorkingDir: root,
+    entryPoints: ['cli.ts', ...workers].map((file) => `server/${file}`),
+    outdir,
+    // One flat folder: any chunk finds a worker beside itself, and the web build at ../web.
+    entryNames: '[name]',
+    chunkNames: '[name]-[hash]',
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    // Each command is a chunk of its own, so it loads only the libraries that it uses.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  });
+}
+
+if (process.argv[1] === thisFile) buildServer().catch(() => (process.exitCode = 1));

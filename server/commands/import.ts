@@ -1,0 +1,47 @@
+import type { ReadRecords } from '../csv/read-csv';
+import { NotEnrolledError, type Database } from '../db/database';
+import { describeProblem, RecordsError } from '../records/document';
+import { loadRecords } from '../records/load';
+import { findSchoolDetails } from '../school-details';
+
+import { existingSourceOf, withDatabase, type DatabaseOptions } from './database';
+import { readPaths, type ReadOptions } from './import-paths';
+import { describeResult, progressReporter } from './import-report';
+import { explainRefusal } from './records-files';
+
+type ImportOptions = DatabaseOptions & ReadOptions & { dryRun?: boolean };
+
+/** The loader would say so too, but only after the files are read and the passwords hashed. */
+async function requireEnrolled({ reader }: Database, schoolId: string): Promise<void> {
+  await reader
+    .selectFrom('schools')
+    .select('id')
+    .where('id', '=', schoolId)
+    .executeTakeFirstOrThrow(() => new NotEnrolledError(schoolId));
+}
+
+export function runImport(
+  schoolId: string,
+  paths: string[],
+  options: ImportOptions,
+): Promise<void> {
+  const { dryRun } = options;
+  return withDatabase(existingSourceOf(options), async (db) => {
+    await requireEnrolled(db, schoolId);
+    const school = await findSchoolDetails({ sql: db.reader, schoolId });
+    let read: ReadRecords | undefined;
+    try {
+      read = readPaths(paths, options, school?.timeZone);
+      const onProgress = progressReporter();
+      const result = await loadRecords(db, schoolId, read.document, { dryRun, onProgress });
+
+      for (const { row, cause } of result.skippedAccounts) {
+        const problem = read.locate({ list: 'accounts', row, field: 'email', cause });
+        console.error(`Skipped, with its links: ${describeProblem(problem)}`);
+      }
+      console.log(describeResult(result, dryRun));
+    } catch (error) {
+      throw error instanceof RecordsError ? explainRefusal(error, read?.locate) : error;
+    }
+  });
+}
