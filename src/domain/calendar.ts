@@ -72,3 +72,13 @@ export function appliesOn(
 ): boolean {
   return (span.validFrom ?? date) <= date && date <= (span.validTo ?? date);
 }
+
+export function monthsOfYear({ academicYearStart, academicYearEnd }: AcademicYear): Month[] {
+  const months: Month[] = [];
+  const last = monthOf(academicYearEnd);
+  for (let month = monthOf(academicYearStart); month <= last;) {
+    months.push(month);
+    month = monthOf(addDays(`${month}-01`, 31));
+  }
+  return months;
+}

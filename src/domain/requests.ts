@@ -45,3 +45,7 @@ type Thread = Pick<RemarkRequest, 'status'> & { messages: { senderType: 'user' |
 export function canDeleteRequest({ status, messages }: Thread): boolean {
   return status === 'open' && messages.every((message) => message.senderType === 'user');
 }
+
+export function recipientName({ recipientType, teacherName }: RemarkRequest): string {
+  return recipientType === 'admin' ? 'Administration' : (teacherName ?? 'Teacher');
+}
