@@ -1,0 +1,55 @@
+import { StyleSheet, type TextStyle } from 'react-native';
+
+import type { FontName } from './font-files';
+import { fontFamily } from './fonts';
+import { scalable } from './text-scale';
+
+type Face = { font: FontName; size: number; line: number; maxScale?: number; extra?: TextStyle };
+
+// Text that is already large, or that shares a row of five or seven, grows less than the rest.
+const faces = {
+  figure: { font: 'JakartaHeavy', size: 28, line: 34, maxScale: 1.4 },
+  title: {
+    font: 'JakartaHeavy',
+    size: 24,
+    line: 30,
+    maxScale: 1.3,
+    extra: { letterSpacing: -0.5 },
+  },
+  heading: { font: 'JakartaHeavy', size: 17, line: 22, maxScale: 1.6 },
+  body: { font: 'JakartaMedium', size: 15, line: 21 },
+  strong: { font: 'JakartaBold', size: 15, line: 21 },
+  small: { font: 'JakartaMedium', size: 13, line: 18 },
+  smallStrong: { font: 'JakartaBold', size: 13, line: 18 },
+  caption: { font: 'JakartaMedium', size: 11, line: 15 },
+  captionStrong: { font: 'JakartaBold', size: 12, line: 16 },
+  label: {
+    font: 'JakartaHeavy',
+    size: 11,
+    line: 15,
+    extra: { letterSpacing: 1.2, textTransform: 'uppercase' },
+  },
+  compact: { font: 'JakartaBold', size: 11, line: 15, maxScale: 1 },
+  compactFigure: { font: 'JakartaHeavy', size: 15, line: 19, maxScale: 1.2 },
+} satisfies Record<string, Face>;
+
+export type TextVariant = keyof typeof faces;
+
+export function maxScaleOf(variant: TextVariant): number | undefined {
+  const face: Face = faces[variant];
+  return face.maxScale;
+}
+
+export const typography = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries<Face>(faces).map(([variant, { font, size, line, maxScale, extra }]) => [
+      variant,
+      {
+        fontFamily: fontFamily(font),
+        fontSize: scalable(size, maxScale),
+        lineHeight: scalable(line, maxScale),
+        ...extra,
+      },
+    ]),
+  ) as Record<TextVariant, TextStyle>,
+);
