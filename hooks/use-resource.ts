@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Resource, Resources } from '@/src/services/student-api';
+import { resourceQuery } from '@/src/state/query-client';
+import type { Scope } from '@/src/state/scope';
+import { checkStudent } from '@/src/state/sync';
+
+/** Draw from `data` whenever it is there. `error` matters only without it. */
+export type Loadable<Data> = { data: Data | undefined; error: Error | null; retry: () => void };
+
+/** Cached data at once. Only what is missing is fetched here; the sync keeps the rest current. */
+export function useResource<Name extends Resource>(
+  scope: Scope,
+  name: Name,
+): Loadable<Resources[Name]> {
+  const { data, error, refetch } = useQuery(resourceQuery(scope, name));
+  const retry = (): void => {
+    void refetch();
+    void checkStudent(scope);
+  };
+  return { data, error, retry };
+}

@@ -1,0 +1,15 @@
+import type { Profile, SignIn } from '@/src/types/profile';
+
+import { call } from './client';
+
+export function signInWithPassword(email: string, password: string): Promise<SignIn> {
+  return call({ method: 'POST', url: '/auth/password', data: { email: email.trim(), password } });
+}
+
+export function fetchProfile(): Promise<Profile> {
+  return call({ url: '/me' });
+}
+
+export function revokeSession(): Promise<void> {
+  return call({ method: 'POST', url: '/auth/sign-out' });
+}

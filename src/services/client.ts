@@ -1,0 +1,55 @@
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+
+import type { ErrorBody } from '@/src/types/common';
+
+import { Failure } from './failure';
+import { serverAddress } from './server-address';
+
+export const READ_TIMEOUT_MS = 8000;
+
+type SessionHooks = {
+  token: () => string | null;
+  onFailure: (failure: Failure, studentId?: string) => void;
+};
+
+export const client = create({ baseURL: serverAddress, timeout: READ_TIMEOUT_MS });
+let session: SessionHooks | undefined;
+
+export function connectClient(hooks: SessionHooks): void {
+  session = hooks;
+}
+
+function toFailure(error: unknown): Failure {
+  const response = isAxiosError<ErrorBody | undefined>(error) ? error.response : undefined;
+  if (!response) return new Failure('unreachable');
+  // A proxy's own error page has no code, and must not be taken for the server's refusal.
+  const body = response.data;
+  return body?.code ? new Failure(body.code, body.message) : new Failure('server_error');
+}
+
+/** Calls the API as the signed-in account. Rejects with a `Failure`. */
+export async function call<Answer>(
+  config: AxiosRequestConfig,
+  studentId?: string,
+): Promise<Answer> {
+  const token = session?.token();
+  try {
+    const { data } = await client.request<Answer>({
+      ...config,
+      headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+    });
+    // A Wi-Fi login page answers 200 to anything.
+    if (typeof data === 'string' && data !== '') throw new Error('The answer is not JSON.');
+    return data;
+  } catch (error) {
+    const failure = toFailure(error);
+    // A late refusal of an earlier session says nothing about this one.
+    if (token && token === session?.token()) session.onFailure(failure, studentId);
+    throw failure;
+  }
+}
+
+/** Builds a path in which each id stays one segment, whatever it holds. */
+export function path(literals: TemplateStringsArray, ...ids: string[]): string {
+  return String.raw({ raw: literals }, ...ids.map(encodeURIComponent));
+}

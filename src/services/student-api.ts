@@ -1,0 +1,46 @@
+import type { Attendance } from '@/src/types/attendance';
+import type { Month } from '@/src/types/common';
+import type { DiaryEntries, Versions } from '@/src/types/diary';
+import type { Remarks } from '@/src/types/remarks';
+import type { Requests } from '@/src/types/requests';
+import type { Timetable } from '@/src/types/timetable';
+
+import { call, path } from './client';
+
+const MONTH_PREFIX = 'diary/';
+export type MonthResource = `${typeof MONTH_PREFIX}${Month}`;
+
+/** What can be read about a student, by the name under which it is cached. */
+export type Resources = {
+  timetable: Timetable;
+  attendance: Attendance;
+  remarks: Remarks;
+  requests: Requests;
+  [month: MonthResource]: DiaryEntries;
+};
+export type Resource = keyof Resources;
+
+export function monthResource(month: Month): MonthResource {
+  return `${MONTH_PREFIX}${month}`;
+}
+
+export function monthOfResource(name: string): Month | undefined {
+  return name.startsWith(MONTH_PREFIX) ? name.slice(MONTH_PREFIX.length) : undefined;
+}
+
+export function fetchResource<Name extends Resource>(
+  studentId: string,
+  name: Name,
+): Promise<Resources[Name]> {
+  const month = monthOfResource(name);
+  const url = path`/students/${studentId}/${month ? 'diary' : name}`;
+  return call({ url, params: { month } }, studentId);
+}
+
+export function fetchVersions(studentId: string): Promise<Versions> {
+  return call({ url: path`/students/${studentId}/diary/months` }, studentId);
+}
+
+export function sendRemarkRead(studentId: string, remarkId: string): Promise<void> {
+  return call({ method: 'POST', url: path`/remarks/${remarkId}/read` }, studentId);
+}

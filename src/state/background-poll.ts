@@ -1,0 +1,52 @@
+import * as BackgroundTask from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
+
+import { noticeText } from '@/src/domain/notices';
+import { showNotification } from '@/src/services/notifications';
+import { takeEvents } from '@/src/services/push-channel';
+import type { SchoolEvent } from '@/src/types/events';
+
+import { useAccess } from './family';
+import { launch } from './launch';
+import { eventCursor, isWorthTelling, refreshFor, studentOf } from './news';
+
+const TASK_NAME = 'school-news';
+const ANDROID_SHORTEST_MINUTES = 15;
+
+async function pollOnce(): Promise<void> {
+  await launch();
+  if (AppState.currentState === 'active' || !useAccess.getState().token) return;
+
+  const events: SchoolEvent[] = [];
+  let page: SchoolEvent[];
+  do {
+    page = await takeEvents(eventCursor, 0);
+    for (const notice of page.filter(isWorthTelling)) {
+      const student = studentOf(notice);
+      if (student) await showNotification(notice, noticeText(notice, student.shortName));
+    }
+    events.push(...page);
+  } while (page.length > 0);
+  // So that a notification opens its item even where there is no signal by then.
+  await refreshFor(events);
+}
+
+// At module scope, because the system may start the app for this task alone.
+defineTask(TASK_NAME, () =>
+  pollOnce().then(
+    () => BackgroundTask.BackgroundTaskResult.Success,
+    () => BackgroundTask.BackgroundTaskResult.Failed,
+  ),
+);
+
+/** Has the system poll now and then. The returned function stops it after a sign-out. */
+export function scheduleBackgroundPoll(): () => void {
+  const options = { minimumInterval: ANDROID_SHORTEST_MINUTES };
+  BackgroundTask.registerTaskAsync(TASK_NAME, options).catch(console.warn);
+  return () => {
+    // The screens also go away when Android closes the activity, which is when the poll is needed.
+    if (!useAccess.getState().token)
+      BackgroundTask.unregisterTaskAsync(TASK_NAME).catch(console.warn);
+  };
+}

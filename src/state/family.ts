@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+
+import type { Sibling } from '@/src/domain/siblings';
+import type { FailureCode } from '@/src/services/failure';
+import type { Account, School } from '@/src/types/profile';
+
+import type { Scope } from './scope';
+import { stored } from './stored';
+
+export type LinkedStudent = Sibling & Scope;
+export type Family = { account: Account; school: School; students: LinkedStudent[] };
+
+type Access = {
+  token: string | null;
+  /** Why the server ended or refused the last session, for the sign-in screen to say. */
+  endedBy: FailureCode | null;
+};
+
+export const useAccess = create<Access>(() => ({ token: null, endedBy: null }));
+
+type Session = { family: Family | null; eventCursor: string | null };
+
+export const NO_SESSION: Session = { family: null, eventCursor: null };
+export const useSession = stored<Session>('session', NO_SESSION);
+
+export function linkedStudents(): LinkedStudent[] {
+  return useSession.getState().family?.students ?? [];
+}
+
+export function isLinked({ account, id }: Scope): boolean {
+  return linkedStudents().some((student) => student.account === account && student.id === id);
+}

@@ -1,0 +1,57 @@
+import { distinct } from '@/src/domain/text';
+import { isFoldedAway } from '@/src/domain/timetable';
+import { EventLogChannel, type EventCursor } from '@/src/services/push-channel';
+import type { Notice, SchoolEvent } from '@/src/types/events';
+
+import { showBanner } from './banner';
+import { linkedStudents, useSession, type LinkedStudent } from './family';
+import { marksOf, useMarks } from './marks';
+import { usePreferences } from './preferences';
+import { refreshFamily, refreshStudent } from './sync';
+import { useYears, yearOf } from './years';
+
+export const eventCursor: EventCursor = {
+  get: () => useSession.getState().eventCursor,
+  set: (cursor) => {
+    const { family, eventCursor: held } = useSession.getState();
+    if (family && cursor !== held) useSession.setState({ eventCursor: cursor });
+  },
+};
+
+export const pushChannel = new EventLogChannel(eventCursor, () =>
+  linkedStudents().forEach((student) => void refreshStudent(student)),
+);
+
+export function studentOf({ studentId }: SchoolEvent): LinkedStudent | undefined {
+  return linkedStudents().find(({ id }) => id === studentId);
+}
+
+/** False for silent events, kinds that are switched off, and homework in "Not my lesson". */
+export function isWorthTelling(event: SchoolEvent): event is Notice {
+  const student = studentOf(event);
+  if (event.kind === 'changed' || !student) return false;
+  if (!usePreferences.getState().notify[event.kind]) return false;
+
+  const school = useSession.getState().family?.school;
+  const { timetable } = yearOf(useYears.getState(), student);
+  if (event.kind !== 'homework' || !school || !timetable) return true;
+  const { foldedSubjects } = marksOf(useMarks.getState(), student);
+  return !isFoldedAway({ school, timetable, foldedSubjects }, event);
+}
+
+/** Refreshes what the events concern, each student once. */
+export async function refreshFor(events: SchoolEvent[]): Promise<void> {
+  const students = distinct(events.map(studentOf));
+  const known = students.filter((student) => student !== undefined);
+  await (known.length < students.length ? refreshFamily() : Promise.all(known.map(refreshStudent)));
+}
+
+/** While the app is open: keeps the screens current and shows banners. */
+export function listenForNews(): () => void {
+  const batch: SchoolEvent[] = [];
+  return pushChannel.onMessage((event) => {
+    if (isWorthTelling(event)) showBanner(event);
+    // One poll's events arrive in one tick.
+    if (batch.push(event) === 1) queueMicrotask(() => void refreshFor(batch.splice(0)));
+  });
+}

@@ -1,0 +1,72 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { toSiblings } from '@/src/domain/siblings';
+import { fetchProfile } from '@/src/services/auth-api';
+import type { Profile } from '@/src/types/profile';
+
+import { eraseCache, eraseStoredCache } from './cache-storage';
+import { isLinked, useAccess, useSession } from './family';
+import { chooseStudent, usePreferences } from './preferences';
+import { queryClient } from './query-client';
+import { accountKey, isStudentKey } from './scope';
+import { showToast } from './toasts';
+
+// Left out even if the profile still lists them, or a refusal and a reload would chase each other.
+const deniedIds = new Set<string>();
+
+/** Gives refused students another chance. Only a resume, the user or the school's news calls this. */
+export function forgetDenials(): void {
+  deniedIds.clear();
+}
+
+export function acceptProfile({ account, school, students }: Profile): void {
+  const before = useSession.getState().family;
+  const allowed = students.filter(({ id }) => !deniedIds.has(id));
+  const siblings = toSiblings(allowed, before?.students ?? []);
+  const family = replaceEqualDeep(before, {
+    account,
+    school,
+    students: siblings.map((sibling) => ({ ...sibling, account: accountKey(account) })),
+  });
+  if (family === before) return;
+  useSession.setState({ family });
+
+  // Pinning the choice keeps a child who is linked later from taking over the screen.
+  const { activeStudentId } = usePreferences.getState();
+  if (!allowed.some(({ id }) => id === activeStudentId)) chooseStudent(allowed[0]?.id ?? null);
+
+  if (before?.students.some((student) => !isLinked(student))) {
+    showToast('Access denied');
+    eraseCache((scope) => !isLinked(scope)).catch(console.warn);
+  }
+  if (before && before.school.academicYearStart !== school.academicYearStart) {
+    // Last year's attendance and homework must not pass for this year's.
+    void queryClient.resetQueries({ predicate: ({ queryKey }) => isStudentKey(queryKey) });
+    eraseStoredCache(() => true).catch(console.warn);
+  }
+}
+
+export const profileQuery = {
+  queryKey: ['profile'],
+  queryFn: async (): Promise<null> => {
+    const { token } = useAccess.getState();
+    const profile = await fetchProfile();
+    if (token === useAccess.getState().token) acceptProfile(profile);
+    return null;
+  },
+  staleTime: 0,
+};
+
+export async function reloadProfile(): Promise<void> {
+  await queryClient.cancelQueries(profileQuery);
+  await queryClient.prefetchQuery(profileQuery);
+}
+
+/** The server refused this student: drop them at once, then ask who is still linked. */
+export function denyStudent(studentId: string): void {
+  const { family } = useSession.getState();
+  if (!family || deniedIds.has(studentId)) return;
+  deniedIds.add(studentId);
+  acceptProfile(family);
+  void reloadProfile();
+}

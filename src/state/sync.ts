@@ -1,0 +1,101 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+import { monthOf, monthsApart, monthsOfYear } from '@/src/domain/calendar';
+import { schoolTime } from '@/src/domain/clock';
+import { distinct } from '@/src/domain/text';
+import { failureCode } from '@/src/services/failure';
+import { fetchVersions, monthResource, type Resource } from '@/src/services/student-api';
+import type { Month } from '@/src/types/common';
+import type { DiaryEntries } from '@/src/types/diary';
+
+import { CHECKED_AT } from './cache-format';
+import { isLinked, linkedStudents, useSession } from './family';
+import { forgetDenials, reloadProfile } from './profile';
+import { queryClient, resourceQuery } from './query-client';
+import { sendUnsentReads } from './remark-reads';
+import { studentKey, type Scope } from './scope';
+import { useYears, yearOf } from './years';
+
+const WHOLE_RESOURCES = ['timetable', 'attendance', 'remarks', 'requests'] as const;
+const EMPTY_MONTH: DiaryEntries = { entries: [], version: 'empty' };
+
+async function bringUpTo(scope: Scope, name: Resource, version: string): Promise<void> {
+  if (!isLinked(scope)) return;
+  const query = resourceQuery(scope, name);
+  // Joins a screen's own fetch if one is under way.
+  const held = await queryClient.ensureQueryData(query);
+  if (held.version === version) return;
+  await queryClient.cancelQueries(query);
+  if (isLinked(scope)) await queryClient.fetchQuery({ ...query, staleTime: 0 });
+}
+
+function monthsNearestFirst(scope: Scope): Month[] {
+  const school = useSession.getState().family?.school;
+  if (!school) return [];
+  const current = monthOf(schoolTime(Date.now(), school.utcOffsets).date);
+  const held = yearOf(useYears.getState(), scope).months.keys();
+  return distinct([...monthsOfYear(school), ...held]).sort(
+    (a, b) => monthsApart(a, current) - monthsApart(b, current),
+  );
+}
+
+/** Asks what changed and fetches only that. Resolves to the time as of which all is current. */
+async function syncStudent(scope: Scope, signal: AbortSignal): Promise<number> {
+  const failures: unknown[] = [];
+  // One broken route must not hold back the rest, but with no connection there is no point.
+  const note = (error: unknown): void => {
+    if (failureCode(error) !== 'server_error') throw error;
+    failures.push(error);
+  };
+
+  await sendUnsentReads(scope, signal).catch(note);
+  const checkedAt = Date.now();
+  const versions = await fetchVersions(scope.id);
+  if (signal.aborted) return checkedAt;
+
+  const months = monthsNearestFirst(scope);
+  for (const month of months.filter((month) => !versions.months[month])) {
+    const key = studentKey(scope, monthResource(month));
+    const held = queryClient.getQueryData<DiaryEntries>(key);
+    if (held?.entries.length !== 0) queryClient.setQueryData(key, EMPTY_MONTH);
+  }
+  await Promise.all(
+    WHOLE_RESOURCES.map((name) => bringUpTo(scope, name, versions[name]).catch(note)),
+  );
+  // One at a time, so that the download leaves room for whatever the user opens.
+  for (const month of months) {
+    const version = versions.months[month];
+    if (version && !signal.aborted)
+      await bringUpTo(scope, monthResource(month), version).catch(note);
+  }
+
+  if (failures.length > 0) throw failures[0];
+  return checkedAt;
+}
+
+export function syncQuery(scope: Scope): UseQueryOptions<number> {
+  return {
+    queryKey: studentKey(scope, CHECKED_AT),
+    queryFn: ({ signal }) => syncStudent(scope, signal),
+    staleTime: 0,
+  };
+}
+
+/** Joins a sync that is under way. Never rejects: the offline bar shows a failure. */
+export async function checkStudent(scope: Scope): Promise<void> {
+  if (isLinked(scope)) await queryClient.prefetchQuery(syncQuery(scope));
+}
+
+/** For when something is known to have changed, which a sync under way may have missed. */
+export async function refreshStudent(scope: Scope): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: studentKey(scope, CHECKED_AT) });
+  await checkStudent(scope);
+}
+
+async function reloadFamily(sync: (scope: Scope) => Promise<void>): Promise<void> {
+  forgetDenials();
+  await Promise.all([reloadProfile(), ...linkedStudents().map(sync)]);
+}
+
+export const checkFamily = (): Promise<void> => reloadFamily(checkStudent);
+export const refreshFamily = (): Promise<void> => reloadFamily(refreshStudent);
