@@ -1,0 +1,44 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useEffect, type ReactNode } from 'react';
+
+import { AttendanceTile } from '@/components/dashboard/AttendanceTile';
+import { HomeworkTile } from '@/components/dashboard/HomeworkTile';
+import { LatestRemarkCard } from '@/components/dashboard/LatestRemarkCard';
+import { LessonsCard } from '@/components/dashboard/LessonsCard';
+import { Tiles } from '@/components/dashboard/Tile';
+import { Body } from '@/components/layout/Body';
+import { Screen } from '@/components/layout/Screen';
+import { StudentCard } from '@/components/students/StudentCard';
+import { useFamily } from '@/hooks/use-family';
+import { useNow } from '@/hooks/use-school-time';
+import { greeting } from '@/src/domain/clock';
+import { showToast } from '@/src/state/toasts';
+import type { TabParams } from '@/src/types/navigation';
+
+type Props = BottomTabScreenProps<TabParams, 'Dashboard'>;
+
+export function DashboardScreen({ navigation, route }: Props): ReactNode {
+  const { school } = useFamily();
+  const now = useNow();
+
+  const cameByUnknownLink = route.params?.unknownLink;
+  useEffect(() => {
+    if (!cameByUnknownLink) return;
+    showToast("That link doesn't lead to a page.");
+    navigation.setParams({ unknownLink: undefined });
+  }, [cameByUnknownLink, navigation]);
+
+  return (
+    <Screen eyebrow={school.name} title={greeting(now.time)} hasChip={false}>
+      <Body>
+        <StudentCard />
+        <Tiles>
+          <HomeworkTile />
+          <AttendanceTile />
+        </Tiles>
+        <LessonsCard />
+        <LatestRemarkCard />
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect, type ReactNode } from 'react';
+
+import { HomeworkList } from '@/components/homework/HomeworkList';
+import { Screen } from '@/components/layout/Screen';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useFamily, useStudent } from '@/hooks/use-family';
+import { useHomeworkToDo } from '@/hooks/use-homework';
+import { chooseStudent, usePreferences } from '@/src/state/preferences';
+import type { DiaryStackParams } from '@/src/types/navigation';
+
+type Props = NativeStackScreenProps<DiaryStackParams, 'Homework'>;
+
+export function HomeworkScreen({ navigation, route }: Props): ReactNode {
+  const { students } = useFamily();
+  const student = useStudent();
+  const hasSiblings = students.length > 1;
+  const isEveryone = hasSiblings && route.params?.who === 'everyone';
+  const shown = isEveryone ? students : [student];
+  const toDo = useHomeworkToDo(shown);
+
+  // Choosing a child in the switcher asks for that child's list.
+  useEffect(() => {
+    if (!isEveryone) return;
+    return usePreferences.subscribe((now, before) => {
+      if (now.activeStudentId !== before.activeStudentId) navigation.setParams({ who: undefined });
+    });
+  }, [isEveryone, navigation]);
+
+  const show = (studentId: string | null): void => {
+    navigation.setParams({ who: studentId ? undefined : 'everyone' });
+    if (studentId) chooseStudent(studentId);
+  };
+
+  return (
+    <Screen
+      title="Homework"
+      eyebrow={toDo === undefined ? undefined : `${toDo} to do`}
+      hasBack
+      controls={
+        hasSiblings && (
+          <ChipGroup
+            label="Whose homework"
+            options={[
+              { value: null, label: 'Everyone' },
+              ...students.map(({ id, shortName }) => ({ value: id, label: shortName })),
+            ]}
+            value={isEveryone ? null : student.id}
+            onChange={show}
+          />
+        )
+      }
+    >
+      <HomeworkList key={isEveryone ? '' : student.id} students={shown} />
+    </Screen>
+  );
+}

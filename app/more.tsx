@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Body } from '@/components/layout/Body';
+import { Screen } from '@/components/layout/Screen';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useStudent } from '@/hooks/use-family';
+import { useOpen } from '@/hooks/use-open';
+import { useUnreadCount } from '@/hooks/use-remarks';
+import { radius, row, space } from '@/src/theme/spacing';
+
+type ItemProps = { icon: IconName; label: string; news?: string; onPress: () => void };
+
+function MenuItem({ icon, label, news, onPress }: ItemProps): ReactNode {
+  return (
+    <Card onPress={onPress} style={styles.item}>
+      <Icon name={icon} size={22} color="accent" />
+      <Text variant="strong" fill>
+        {label}
+      </Text>
+      {news && <Tag tone="info" label={news} />}
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Card>
+  );
+}
+
+export function MoreScreen(): ReactNode {
+  const open = useOpen();
+  const unread = useUnreadCount(useStudent());
+  return (
+    <Screen title="More">
+      <Body>
+        <MenuItem
+          icon="chatbox-ellipses-outline"
+          label="Remarks"
+          news={unread > 0 ? `${unread} new` : undefined}
+          onPress={() => open.more('Remarks')}
+        />
+        <MenuItem
+          icon="create-outline"
+          label="Request Remark"
+          onPress={() => open.more('NewRequest')}
+        />
+        <MenuItem icon="settings-outline" label="Settings" onPress={() => open.more('Settings')} />
+      </Body>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { ...row, gap: space.md, paddingVertical: 18, borderRadius: radius.row },
+});

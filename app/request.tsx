@@ -1,0 +1,33 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import { KeyboardSpace } from '@/components/layout/KeyboardSpace';
+import { MissingItem } from '@/components/layout/MissingItem';
+import { Screen } from '@/components/layout/Screen';
+import { RequestThread } from '@/components/requests/RequestThread';
+import { useStudent } from '@/hooks/use-family';
+import { useItemScreen } from '@/hooks/use-item-screen';
+import { useResource } from '@/hooks/use-resource';
+import type { MoreStackParams } from '@/src/types/navigation';
+
+type Props = NativeStackScreenProps<MoreStackParams, 'Request'>;
+
+export function RequestScreen({ route }: Props): ReactNode {
+  const { id } = route.params;
+  const { belongsHere, leave } = useItemScreen(id, 'Requests');
+  const request = useResource(useStudent(), 'requests').data?.requests.find(
+    (held) => held.id === id,
+  );
+  if (!belongsHere) return null;
+  return (
+    <KeyboardSpace>
+      <Screen title="Request" hasBack>
+        {request ? (
+          <RequestThread key={id} request={request} onDeleted={leave} />
+        ) : (
+          <MissingItem key={id} noun="request" onGone={leave} />
+        )}
+      </Screen>
+    </KeyboardSpace>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+
+import { PartialYearNote } from '@/components/diary/PartialYearNote';
+import { SearchResult } from '@/components/diary/SearchResult';
+import { ListBody } from '@/components/layout/Body';
+import { KeyboardSpace } from '@/components/layout/KeyboardSpace';
+import { Screen } from '@/components/layout/Screen';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Field } from '@/components/ui/Field';
+import { Pending } from '@/components/ui/Pending';
+import { Text } from '@/components/ui/Text';
+import { useDayDownload, useHasWholeYear, useYear } from '@/hooks/use-diary';
+import { useStudent } from '@/hooks/use-family';
+import { useToday } from '@/hooks/use-school-time';
+import { searchDiary, writtenSubjects } from '@/src/domain/search';
+import { counted } from '@/src/domain/text';
+import { setSearchText, useSearchText } from '@/src/state/search';
+
+export function SearchScreen(): ReactNode {
+  const student = useStudent();
+  const year = useYear(student);
+  const download = useDayDownload(student, useToday());
+  const hasWholeYear = useHasWholeYear([student]);
+  const query = useSearchText();
+  const [chosenSubject, setChosenSubject] = useState<string>();
+
+  const subjects = writtenSubjects(year);
+  // A sibling may not take the subject that was chosen.
+  const subject = subjects.find((name) => name === chosenSubject);
+  const results = searchDiary(year, query, subject);
+  const isAsking = query.trim() !== '' || subject !== undefined;
+
+  const empty = isAsking ? (
+    <EmptyState icon="search" title="Nothing found" message="Try fewer words, or all subjects." />
+  ) : (
+    <EmptyState
+      icon="search"
+      title="Search the whole year"
+      message="Type a word from a topic or homework, or pick a subject."
+    />
+  );
+  return (
+    <KeyboardSpace>
+      <Screen
+        title="Search"
+        hasBack
+        controls={
+          <>
+            <Field
+              label="Search topics and homework"
+              hideLabel
+              placeholder="Topic or homework"
+              role="searchbox"
+              inputMode="search"
+              autoFocus
+              selectTextOnFocus
+              autoCorrect={false}
+              value={query}
+              onChangeText={setSearchText}
+            />
+            <ChipGroup
+              label="Subject"
+              options={[
+                { value: undefined, label: 'All subjects' },
+                ...subjects.map((name) => ({ value: name, label: name })),
+              ]}
+              value={subject}
+              onChange={setChosenSubject}
+            />
+            {!hasWholeYear && <PartialYearNote />}
+          </>
+        }
+      >
+        <ListBody
+          key={`${student.id} ${subject} ${query}`}
+          data={results}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <SearchResult entry={item} query={query} />}
+          header={
+            results.length > 0 ? (
+              <Text role="status" variant="small" color="muted">
+                {counted(results.length, 'result')}
+              </Text>
+            ) : null
+          }
+          empty={download.data ? empty : <Pending what="the diary" {...download} />}
+          firstRows={6}
+        />
+      </Screen>
+    </KeyboardSpace>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useOpen } from '@/hooks/use-open';
+import { longDate } from '@/src/domain/date-labels';
+import { capitalised } from '@/src/domain/text';
+import { radius, space } from '@/src/theme/spacing';
+import type { AttendanceRecord } from '@/src/types/attendance';
+
+import { STATUS_TONES } from './status-tones';
+
+type Props = { record: AttendanceRecord };
+
+export function AttendanceRow({ record: { date, status } }: Props): ReactNode {
+  const open = useOpen();
+  return (
+    <Card onPress={() => open.diary('Diary', { date })} style={styles.row}>
+      <Row spread>
+        <Text variant="strong">{longDate(date)}</Text>
+        <Tag tone={STATUS_TONES[status]} label={capitalised(status)} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.md, borderRadius: radius.row } });

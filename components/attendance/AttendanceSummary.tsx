@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { onDemand } from '@/components/layout/on-demand';
+import { Card } from '@/components/ui/Card';
+import { Label } from '@/components/ui/Label';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useFamily } from '@/hooks/use-family';
+import { percentLabel, standing } from '@/src/domain/attendance';
+import { space } from '@/src/theme/spacing';
+import { themedStyles, useTheme } from '@/src/theme/theme';
+import type { AttendanceRecord } from '@/src/types/attendance';
+
+import { StandingTag, standingTone } from './StandingTag';
+
+const AttendanceCharts = onDemand('the charts', () => import('./AttendanceCharts'));
+
+type Props = { records: AttendanceRecord[] };
+
+export function AttendanceSummary({ records }: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const threshold = useFamily().school.attendanceThreshold;
+  const result = standing(records, threshold);
+  return (
+    <>
+      <Card>
+        <Label>This school year</Label>
+        <Row spread>
+          {result && (
+            <Text variant="figure" color={standingTone(result)}>
+              {percentLabel(result.percent)}
+            </Text>
+          )}
+          <StandingTag standing={result} />
+        </Row>
+        <View style={styles.track}>
+          {result && (
+            <View
+              style={[
+                styles.fill,
+                { width: `${result.percent}%`, backgroundColor: colors[standingTone(result)] },
+              ]}
+            />
+          )}
+          <View style={[styles.threshold, { left: `${threshold}%` }]} />
+        </View>
+        <Text
+          variant="small"
+          color="muted"
+        >{`The school requires ${threshold}%. Excused days are not counted.`}</Text>
+      </Card>
+      {result && <AttendanceCharts records={records} threshold={threshold} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    height: 10,
+    marginVertical: space.sm,
+    borderRadius: 5,
+    backgroundColor: colors.neutralTint,
+  },
+  fill: { height: 10, borderRadius: 5 },
+  threshold: {
+    position: 'absolute',
+    top: -5,
+    bottom: -5,
+    width: 3,
+    marginLeft: -1.5,
+    borderRadius: 2,
+    backgroundColor: colors.text,
+  },
+}));

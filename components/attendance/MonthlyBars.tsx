@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+import { Card } from '@/components/ui/Card';
+import { Label } from '@/components/ui/Label';
+import { inertProps, spokenAsOne } from '@/components/ui/platform-props';
+import { Text } from '@/components/ui/Text';
+import { monthlyStanding, percentLabel } from '@/src/domain/attendance';
+import { monthLabel } from '@/src/domain/date-labels';
+import { COLUMN_WIDTH, GUTTER, space } from '@/src/theme/spacing';
+import { useTheme } from '@/src/theme/theme';
+import { typography } from '@/src/theme/typography';
+import type { AttendanceRecord } from '@/src/types/attendance';
+
+import { standingTone } from './StandingTag';
+
+const AXIS_WIDTH = 38;
+const CARD_INSET = 2 * (GUTTER + 15);
+const ROOM_FOR_A_NAME = 28;
+
+type Props = { records: AttendanceRecord[]; threshold: number };
+
+export function MonthlyBars({ records, threshold }: Props): ReactNode {
+  const { colors } = useTheme();
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - CARD_INSET - AXIS_WIDTH;
+  const months = monthlyStanding(records, threshold);
+  const step = width / months.length;
+  const barWidth = Math.min(step * 0.6, 32);
+  const axisText = [typography.compact, { color: colors.muted }];
+  const inWords = months.map(
+    ({ month, percent }) => `${monthLabel(month, 'MMMM yyyy')} ${percentLabel(percent)}`,
+  );
+
+  return (
+    <Card>
+      <Label>By month</Label>
+      <View
+        role="img"
+        aria-label={`Attendance by month: ${inWords.join(', ')}`}
+        style={styles.chart}
+        {...spokenAsOne}
+      >
+        <View {...inertProps(true)}>
+          <BarChart
+            data={months.map((month) => ({
+              value: month.percent,
+              label: monthLabel(month.month, step < ROOM_FOR_A_NAME ? 'MMMMM' : 'MMM'),
+              frontColor: colors[standingTone(month)],
+            }))}
+            width={width}
+            height={110}
+            maxValue={100}
+            noOfSections={2}
+            barWidth={barWidth}
+            spacing={step - barWidth}
+            initialSpacing={(step - barWidth) / 2}
+            endSpacing={0}
+            barBorderTopLeftRadius={5}
+            barBorderTopRightRadius={5}
+            disableScroll
+            disablePress
+            yAxisLabelWidth={AXIS_WIDTH}
+            yAxisLabelSuffix="%"
+            yAxisThickness={0}
+            yAxisTextStyle={axisText}
+            xAxisLabelTextStyle={axisText}
+            xAxisColor={colors.cardEdge}
+            rulesType="solid"
+            rulesColor={colors.rule}
+            showReferenceLine1
+            referenceLine1Position={threshold}
+            referenceLine1Config={{
+              color: colors.text,
+              thickness: 2,
+              dashWidth: 5,
+              dashGap: 4,
+              width,
+            }}
+          />
+        </View>
+      </View>
+      <Text variant="small" color="muted">{`The dashed line is the ${threshold}% threshold.`}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { marginTop: space.xs, overflow: 'hidden', pointerEvents: 'none' },
+});

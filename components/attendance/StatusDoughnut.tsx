@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PieChart } from 'react-native-gifted-charts';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { spokenAsOne } from '@/components/ui/platform-props';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { tally } from '@/src/domain/attendance';
+import { capitalised } from '@/src/domain/text';
+import { space } from '@/src/theme/spacing';
+import { useTextScale } from '@/src/theme/text-scale';
+import { useTheme } from '@/src/theme/theme';
+import type { AttendanceRecord } from '@/src/types/attendance';
+
+import { STATUS_TONES } from './status-tones';
+
+const COUNTED = ['present', 'absent', 'late'] as const;
+
+type Props = { records: AttendanceRecord[] };
+
+export function StatusDoughnut({ records }: Props): ReactNode {
+  const { colors } = useTheme();
+  const textScale = useTextScale();
+  const counts = tally(records);
+  const slices = COUNTED.filter((status) => counts[status] > 0).map((status) => ({
+    value: counts[status],
+    color: colors[STATUS_TONES[status]],
+  }));
+
+  return (
+    <Card>
+      <Row centered style={styles.row}>
+        <View
+          role="img"
+          aria-label={`Days: ${COUNTED.map((status) => `${counts[status]} ${status}`).join(', ')}`}
+          style={styles.chart}
+          {...spokenAsOne}
+        >
+          <PieChart
+            data={slices}
+            donut
+            radius={50}
+            innerRadius={32}
+            innerCircleColor={colors.surface}
+          />
+        </View>
+        <View style={[styles.legend, { flexBasis: 130 * textScale }]}>
+          {[...COUNTED, 'excused' as const].map((status) => (
+            <Row key={status}>
+              <Icon
+                name={status === 'excused' ? 'ellipse-outline' : 'ellipse'}
+                size={12}
+                color={STATUS_TONES[status]}
+              />
+              <Text variant="small" color="secondary" fill>
+                {capitalised(status)}
+              </Text>
+              <Text variant="smallStrong">{counts[status]}</Text>
+            </Row>
+          ))}
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: space.xxl },
+  chart: { pointerEvents: 'none' },
+  legend: { flexGrow: 1, gap: 6 },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { StandingTag, standingTone } from '@/components/attendance/StandingTag';
+import { Tag } from '@/components/ui/Tag';
+import { useFamily, useStudent } from '@/hooks/use-family';
+import { useOpen } from '@/hooks/use-open';
+import { useResource } from '@/hooks/use-resource';
+import { percentLabel, standing } from '@/src/domain/attendance';
+
+import { Tile } from './Tile';
+
+export function AttendanceTile(): ReactNode {
+  const open = useOpen();
+  const { school } = useFamily();
+  const { data } = useResource(useStudent(), 'attendance');
+  const result = data && standing(data.records, school.attendanceThreshold);
+  return (
+    <Tile
+      label="Attendance"
+      figure={result && percentLabel(result.percent)}
+      color={result && standingTone(result)}
+      onPress={() => open.tab('Attendance')}
+    >
+      {data ? <StandingTag standing={result} /> : <Tag label="Not downloaded yet" />}
+    </Tile>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDiary } from '@/hooks/use-diary';
+import { useFamily, useStudent } from '@/hooks/use-family';
+import { useToday } from '@/hooks/use-school-time';
+import { addDays } from '@/src/domain/calendar';
+import { distanceLabel, fullDate, longDate } from '@/src/domain/date-labels';
+import { diaryPage, progressLabel } from '@/src/domain/diary';
+import { joined } from '@/src/domain/text';
+import { row, space } from '@/src/theme/spacing';
+import type { SchoolDate } from '@/src/types/common';
+
+import { DatePicker } from './DatePicker';
+
+type Props = { date: SchoolDate; onTurn: (date: SchoolDate) => void };
+
+export function DateBar({ date, onTurn }: Props): ReactNode {
+  const { school } = useFamily();
+  const today = useToday();
+  const diary = useDiary(useStudent());
+  const [isPicking, setIsPicking] = useState(false);
+  const summary = joined([
+    distanceLabel(date, today),
+    diary && progressLabel(diaryPage(diary, date), today),
+  ]);
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous day"
+        disabled={date <= school.academicYearStart}
+        onPress={() => onTurn(addDays(date, -1))}
+      />
+      <Touchable
+        aria-label="Pick a date"
+        accessibilityHint={`${fullDate(date)}. ${summary}`}
+        onPress={() => setIsPicking(true)}
+        style={styles.date}
+      >
+        <View style={styles.title}>
+          <Text variant="heading" centered style={styles.day}>
+            {longDate(date)}
+          </Text>
+          <Icon name="calendar-outline" size={16} color="accent" />
+        </View>
+        <Text variant="small" color="muted" centered>
+          {summary}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="chevron-forward"
+        label="Next day"
+        disabled={date >= school.academicYearEnd}
+        onPress={() => onTurn(addDays(date, 1))}
+      />
+      {isPicking && (
+        <DatePicker date={date} year={school} onPick={onTurn} onClose={() => setIsPicking(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { ...row, gap: space.xs },
+  date: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  title: { ...row, gap: space.xs, maxWidth: '100%' },
+  day: { flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DueThisDay } from '@/components/homework/DueThisDay';
+import { Body } from '@/components/layout/Body';
+import { Pending } from '@/components/ui/Pending';
+import { useDayDownload, useDiary } from '@/hooks/use-diary';
+import { useStudent } from '@/hooks/use-family';
+import { useReveal } from '@/hooks/use-reveal';
+import { useToday } from '@/hooks/use-school-time';
+import { diaryPage } from '@/src/domain/diary';
+import { homeworkDueOn } from '@/src/domain/homework';
+import type { SchoolDate } from '@/src/types/common';
+
+import { AbsenceNote } from './AbsenceNote';
+import { DayOffCard } from './DayOffCard';
+import { EntryTargetContext } from './entry-target';
+import { PageRows } from './PageRows';
+import { Paper } from './Paper';
+import { ShareDayButton } from './ShareDayButton';
+
+type Props = { date: SchoolDate; entryId?: string; onTurn: (date: SchoolDate) => void };
+
+export function DayPage({ date, entryId, onTurn }: Props): ReactNode {
+  const student = useStudent();
+  const today = useToday();
+  const diary = useDiary(student);
+  const download = useDayDownload(student, date);
+  const { scroller, reveal } = useReveal();
+  const pending = <Pending what="the diary" error={download.error} retry={download.retry} />;
+  if (!diary) return pending;
+
+  const page = diaryPage(diary, date);
+  const due = homeworkDueOn(diary, [date], today);
+  return (
+    <Body
+      ref={scroller}
+      contentStyle={styles.clearOfTodayButton}
+      actions={<ShareDayButton page={page} due={due} />}
+    >
+      <AbsenceNote date={date} />
+      {download.error && pending}
+      {page.periods.length === 0 && <DayOffCard schedule={diary} date={date} onTurn={onTurn} />}
+      {due.length + page.periods.length + page.other.length > 0 && (
+        <Paper>
+          {due.length > 0 && <DueThisDay due={due} />}
+          <EntryTargetContext value={entryId ? { id: entryId, reveal } : undefined}>
+            <PageRows schedule={diary} page={page} />
+          </EntryTargetContext>
+        </Paper>
+      )}
+    </Body>
+  );
+}
+
+const styles = StyleSheet.create({ clearOfTodayButton: { paddingBottom: 72 } });

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  type FlatListProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { column, GUTTER, space } from '@/src/theme/spacing';
+
+import { RefreshButton, usePullToRefresh } from './Refresh';
+
+type BodyProps = {
+  /** Small buttons at the foot of the content. */
+  actions?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+};
+
+/** A screen's scrolling content, with refresh. */
+export function Body({ actions, contentStyle, ref, children }: BodyProps): ReactNode {
+  const refreshControl = usePullToRefresh();
+  return (
+    <ScrollView
+      ref={ref}
+      refreshControl={refreshControl}
+      contentContainerStyle={[bodyStyles.content, contentStyle]}
+    >
+      {children}
+      <Row centered>
+        {actions}
+        <RefreshButton />
+      </Row>
+    </ScrollView>
+  );
+}
+
+type ListProps<Item> = Pick<FlatListProps<Item>, 'data' | 'keyExtractor' | 'renderItem'> & {
+  header?: ReactElement | null;
+  empty?: ReactElement | null;
+  /** About a screenful. The rest is drawn after the first paint. */
+  firstRows: number;
+};
+
+/** The same for a list that may be long. */
+export function ListBody<Item>({ header, empty, firstRows, ...list }: ListProps<Item>): ReactNode {
+  const refreshControl = usePullToRefresh();
+  return (
+    <FlatList
+      {...list}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={
+        <Row centered>
+          <RefreshButton />
+        </Row>
+      }
+      initialNumToRender={firstRows}
+      maxToRenderPerBatch={firstRows}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={bodyStyles.content}
+    />
+  );
+}
+
+export const bodyStyles = StyleSheet.create({
+  content: {
+    ...column,
+    gap: space.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+  },
+});

@@ -1,0 +1,82 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { column, radius } from '@/src/theme/spacing';
+import { themedStyles } from '@/src/theme/theme';
+import type { TabParams } from '@/src/types/navigation';
+
+const TABS = {
+  Dashboard: { label: 'Dashboard', icon: 'home' },
+  DiaryTab: { label: 'Diary', icon: 'book' },
+  Timetable: { label: 'Timetable', icon: 'grid' },
+  Attendance: { label: 'Attendance', icon: 'pie-chart' },
+  MoreTab: { label: 'More', icon: 'ellipsis-horizontal-circle' },
+} as const;
+
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
+  name: keyof TabParams;
+  routeKey: string;
+  isSelected: boolean;
+};
+
+function Tab({ navigation, name, routeKey, isSelected }: TabProps): ReactNode {
+  const styles = useStyles();
+  const { label, icon } = TABS[name];
+  const press = (): void => {
+    // The tab's stack hears this and, if already in view, returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(name);
+  };
+  return (
+    <Touchable role="tab" aria-selected={isSelected} onPress={press} style={styles.tab}>
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        <Icon
+          name={isSelected ? icon : `${icon}-outline`}
+          size={21}
+          color={isSelected ? 'onPrimary' : 'muted'}
+        />
+      </View>
+      <Text variant="compact" color={isSelected ? 'text' : 'muted'} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            navigation={navigation}
+            name={name as keyof TabParams}
+            routeKey={key}
+            isSelected={index === state.index}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.cardEdge, backgroundColor: colors.surface },
+  tabs: { ...column, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
+  pill: {
+    width: 54,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  selected: { backgroundColor: colors.primary },
+  label: { letterSpacing: -0.2 },
+}));

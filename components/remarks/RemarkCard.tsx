@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Rule } from '@/components/ui/Rule';
+import { Text } from '@/components/ui/Text';
+import { useStudent } from '@/hooks/use-family';
+import { useOpen } from '@/hooks/use-open';
+import { useUnreadTest } from '@/hooks/use-remarks';
+import { space } from '@/src/theme/spacing';
+import type { Remark } from '@/src/types/remarks';
+
+import { CategoryTag, RemarkByline } from './RemarkParts';
+
+type Props = { remark: Remark };
+
+export function RemarkCard({ remark }: Props): ReactNode {
+  const open = useOpen();
+  const isUnread = useUnreadTest(useStudent())(remark);
+  return (
+    <Card
+      look={isUnread ? 'tinted' : 'plain'}
+      onPress={() => open.more('Remark', { id: remark.id })}
+      style={styles.card}
+    >
+      <Row spread>
+        <CategoryTag remark={remark} />
+        <Row>
+          {isUnread && <Icon name="ellipse" size={10} color="accent" />}
+          <Text variant="captionStrong" color={isUnread ? 'accent' : 'muted'}>
+            {isUnread ? 'Unread' : 'Read'}
+          </Text>
+        </Row>
+      </Row>
+      <Text numberOfLines={3}>{remark.text}</Text>
+      <Rule />
+      <RemarkByline remark={remark} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.sm } });

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useIsOffline } from '@/hooks/use-connection';
+import { useStudent } from '@/hooks/use-family';
+import { useRequestDeletion } from '@/hooks/use-requests';
+import type { RemarkRequest } from '@/src/types/requests';
+
+type Props = { request: RemarkRequest; onDeleted: () => void };
+
+export function DeleteRequestButton({ request, onDeleted }: Props): ReactNode {
+  const student = useStudent();
+  const isOffline = useIsOffline(student);
+  const deletion = useRequestDeletion(student, request, onDeleted);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        kind="danger"
+        small
+        icon="trash-outline"
+        label="Delete request"
+        busy={deletion.isBusy}
+        disabled={isOffline}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Delete this request?"
+          message="The school will no longer see it."
+          confirmLabel="Delete"
+          onConfirm={deletion.run}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { useSchoolTimeOf, useToday } from '@/hooks/use-school-time';
+import { relativeDay } from '@/src/domain/date-labels';
+import { recipientName } from '@/src/domain/requests';
+import { capitalised } from '@/src/domain/text';
+import type { RemarkRequest } from '@/src/types/requests';
+
+const TONES = { open: 'info', answered: 'good', closed: undefined } as const;
+
+type Props = { request: RemarkRequest; onPress?: () => void };
+
+export function RequestCard({ request, onPress }: Props): ReactNode {
+  const today = useToday();
+  const { date } = useSchoolTimeOf(request.updatedAt);
+  return (
+    <Card onPress={onPress}>
+      <Row spread>
+        <Text variant="strong">{request.subject}</Text>
+        <Tag tone={TONES[request.status]} label={capitalised(request.status)} />
+      </Row>
+      <Text
+        variant="small"
+        color="muted"
+      >{`To ${recipientName(request)} • ${relativeDay(date, today)}`}</Text>
+    </Card>
+  );
+}

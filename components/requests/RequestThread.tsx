@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+
+import { FormBody } from '@/components/layout/FormBody';
+import { Field } from '@/components/ui/Field';
+import { Note } from '@/components/ui/Note';
+import { Row } from '@/components/ui/Row';
+import { useStudent } from '@/hooks/use-family';
+import { useDraft } from '@/hooks/use-requests';
+import { canDeleteRequest, followUpProblem } from '@/src/domain/requests';
+import type { RemarkRequest } from '@/src/types/requests';
+
+import { DeleteRequestButton } from './DeleteRequestButton';
+import { MessageBubble } from './MessageBubble';
+import { RequestCard } from './RequestCard';
+import { SendButton } from './SendButton';
+
+type Props = { request: RemarkRequest; onDeleted: () => void };
+
+export function RequestThread({ request, onDeleted }: Props): ReactNode {
+  const { draft, edit, send, isSending } = useDraft(useStudent(), request);
+  const [showsProblem, setShowsProblem] = useState(false);
+  const problem = followUpProblem(draft.message);
+  const isClosed = request.status === 'closed';
+
+  const submit = (): void => {
+    setShowsProblem(problem !== undefined);
+    if (!problem) send();
+  };
+
+  return (
+    <FormBody
+      footer={
+        isClosed ? (
+          <Note tone="info" icon="lock-closed-outline">
+            The school has closed this request.
+          </Note>
+        ) : (
+          <SendButton label="Send" busy={isSending} onPress={submit} />
+        )
+      }
+    >
+      <RequestCard request={request} />
+      {request.messages.map((message) => (
+        <MessageBubble key={message.id} message={message} />
+      ))}
+      {canDeleteRequest(request) && (
+        <Row centered>
+          <DeleteRequestButton request={request} onDeleted={onDeleted} />
+        </Row>
+      )}
+      {/* Words written before the school closed the request can still be copied out. */}
+      {(!isClosed || draft.message !== '') && (
+        <Field
+          label="Follow-up"
+          multiline
+          readOnly={isClosed}
+          value={draft.message}
+          onChangeText={(message) => edit({ message })}
+          problem={showsProblem ? problem : undefined}
+        />
+      )}
+    </FormBody>
+  );
+}

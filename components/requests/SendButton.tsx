@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useIsOffline } from '@/hooks/use-connection';
+import { useStudent } from '@/hooks/use-family';
+
+type Props = { label: string; busy: boolean; onPress: () => void };
+
+export function SendButton({ label, busy, onPress }: Props): ReactNode {
+  const isOffline = useIsOffline(useStudent());
+  return (
+    <>
+      {isOffline && (
+        <Text variant="small" color="muted" centered>
+          Sending needs a connection. Your draft is kept.
+        </Text>
+      )}
+      <Button label={label} busy={busy} disabled={isOffline} onPress={onPress} />
+    </>
+  );
+}

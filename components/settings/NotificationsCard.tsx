@@ -1,0 +1,54 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Label } from '@/components/ui/Label';
+import { Note } from '@/components/ui/Note';
+import { Toggle } from '@/components/ui/Toggle';
+import { useIsInForeground } from '@/hooks/use-foreground';
+import { notificationsAreBlocked } from '@/src/services/notifications';
+import { setNotify, usePreferences } from '@/src/state/preferences';
+
+const KINDS = [
+  ['remark', 'New remarks'],
+  ['reply', 'Replies to requests'],
+  ['homework', 'New homework'],
+] as const;
+
+export function NotificationsCard(): ReactNode {
+  const notify = usePreferences((preferences) => preferences.notify);
+  const isInForeground = useIsInForeground();
+  const [isBlocked, setIsBlocked] = useState(false);
+
+  // Asked again on coming back, which may be from the phone's settings.
+  useEffect(() => {
+    if (isInForeground) notificationsAreBlocked().then(setIsBlocked, console.warn);
+  }, [isInForeground]);
+
+  return (
+    <Card>
+      <Label>Notifications</Label>
+      {KINDS.map(([kind, label]) => (
+        <Toggle
+          key={kind}
+          label={label}
+          isOn={notify[kind]}
+          onChange={(isOn) => setNotify(kind, isOn)}
+        />
+      ))}
+      {isBlocked && (
+        <>
+          <Note tone="warning" icon="notifications-off-outline">
+            This phone blocks the notifications of this app.
+          </Note>
+          <Button
+            kind="secondary"
+            label="Open phone settings"
+            onPress={() => void Linking.openSettings()}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

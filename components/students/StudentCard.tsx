@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useFamily, useStudent } from '@/hooks/use-family';
+import { classLabel } from '@/src/domain/siblings';
+import { joined } from '@/src/domain/text';
+import { openSwitcher } from '@/src/state/switcher';
+import { row, space } from '@/src/theme/spacing';
+import { useTextScale } from '@/src/theme/text-scale';
+
+import { Avatar } from './Avatar';
+
+export function StudentCard(): ReactNode {
+  const student = useStudent();
+  const hasSiblings = useFamily().students.length > 1;
+  const textScale = useTextScale();
+  return (
+    <Card look="lead" style={styles.card}>
+      <Avatar student={student} size={48} />
+      <View style={[styles.words, { flexBasis: 110 * textScale }]}>
+        <Text variant="heading" color="onLead">
+          {student.name}
+        </Text>
+        <Text variant="small" color="onLead">
+          {joined([classLabel(student), student.rollNo && `Roll ${student.rollNo}`])}
+        </Text>
+      </View>
+      {hasSiblings && (
+        <Button
+          small
+          icon="swap-horizontal"
+          label="Switch"
+          aria-label="Switch student"
+          onPress={openSwitcher}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...row, flexWrap: 'wrap', gap: space.md, padding: 18 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import type { ColorRole } from '@/src/theme/colors';
+import { radius, row, space } from '@/src/theme/spacing';
+import { themedStyles, useTheme } from '@/src/theme/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type Props as TouchableProps } from './Touchable';
+
+const INKS = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  danger: 'bad',
+  plain: 'accent',
+} satisfies Record<string, ColorRole>;
+
+type Props = Omit<TouchableProps, 'children'> & {
+  label: string;
+  kind?: keyof typeof INKS;
+  icon?: IconName;
+  /** A small pill in place of a full-size button. */
+  small?: boolean;
+  busy?: boolean;
+};
+
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  small,
+  busy,
+  disabled,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const ink = INKS[kind];
+  return (
+    <Touchable
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.button, small ? styles.small : styles.large, styles[kind], style]}
+      {...rest}
+    >
+      {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
+      {icon && !busy && <Icon name={icon} size={small ? 16 : 18} color={ink} />}
+      <Text variant={small ? 'smallStrong' : 'strong'} color={ink} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: { ...row, justifyContent: 'center', gap: 6, paddingVertical: space.xs, maxWidth: '100%' },
+  large: { minHeight: 52, borderRadius: radius.control, paddingHorizontal: space.lg },
+  small: { borderRadius: radius.pill, paddingHorizontal: 14 },
+  label: { flexShrink: 1 },
+  primary: { backgroundColor: colors.primary },
+  secondary: { borderWidth: 1, borderColor: colors.cardEdge, backgroundColor: colors.surface },
+  danger: { backgroundColor: colors.badTint },
+  plain: { paddingHorizontal: 0, borderRadius: space.sm },
+}));

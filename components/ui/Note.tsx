@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import type { Tone } from '@/src/theme/colors';
+import { row, space } from '@/src/theme/spacing';
+import { useTheme } from '@/src/theme/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = Pick<ViewProps, 'role'> & { tone: Tone; icon?: IconName; children: string };
+
+/** A tinted line of news about the screen it is on. */
+export function Note({
+  tone,
+  icon = 'information-circle-outline',
+  role,
+  children,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View role={role} style={[styles.note, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Icon name={icon} size={16} color={tone} />
+      <Text variant="smallStrong" color={tone} style={styles.text}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    ...row,
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: space.md,
+  },
+  text: { flexShrink: 1 },
+});

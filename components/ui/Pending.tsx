@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { failureMessage } from '@/src/services/failure';
+import { space } from '@/src/theme/spacing';
+import { useTheme } from '@/src/theme/theme';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+type Props = { what: string; error?: Error | null; retry?: () => void };
+
+/** Stands in for data that is not on the phone: loading, or an error. Never an empty state. */
+export function Pending({ what, error, retry }: Props): ReactNode {
+  const { colors } = useTheme();
+  if (!error) {
+    return (
+      <ActivityIndicator
+        aria-label={`Loading ${what}`}
+        color={colors.accent}
+        style={styles.loading}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={`Couldn't load ${what}`}
+      message={failureMessage(error)}
+    >
+      {retry && <Button label="Try again" onPress={retry} />}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { padding: space.xxxl } });

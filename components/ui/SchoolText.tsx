@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { Text as Span } from 'react-native';
+
+import { splitLinks } from '@/src/domain/text-links';
+import { themedStyles } from '@/src/theme/theme';
+
+import { Button } from './Button';
+import { linkProps } from './platform-props';
+import { Text, type Props as TextProps } from './Text';
+
+const FOLDED_LINES = 4;
+// Well past the folded size, so that "Show more" always has something to show.
+const LONG_CHARACTERS = 400;
+const LONG_LINES = 6;
+
+type Props = Omit<TextProps, 'children'> & { text: string; foldable?: boolean };
+
+/** What the school wrote, as plain text: selectable, with its line breaks, and with tappable links. */
+export function SchoolText({ text, foldable = true, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const isLong =
+    foldable && (text.length > LONG_CHARACTERS || text.split('\n').length > LONG_LINES);
+  return (
+    <>
+      <Text selectable numberOfLines={isLong && !isOpen ? FOLDED_LINES : undefined} {...rest}>
+        {splitLinks(text).map((piece, index) =>
+          piece.isLink ? (
+            <Span key={index} style={styles.link} {...linkProps(piece.text)}>
+              {piece.text}
+            </Span>
+          ) : (
+            piece.text
+          ),
+        )}
+      </Text>
+      {isLong && (
+        <Button
+          kind="plain"
+          small
+          label={isOpen ? 'Show less' : 'Show more'}
+          aria-expanded={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+          style={styles.more}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  link: { color: colors.info, textDecorationLine: 'underline' },
+  more: { alignSelf: 'flex-start' },
+}));

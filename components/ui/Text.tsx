@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorRole } from '@/src/theme/colors';
+import { themedStyles } from '@/src/theme/theme';
+import { maxScaleOf, typography, type TextVariant } from '@/src/theme/typography';
+
+export type Props = TextProps & {
+  variant?: TextVariant;
+  color?: ColorRole;
+  /** In a row: take the room that is left, and wrap within it. */
+  fill?: boolean;
+  centered?: boolean;
+  struck?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  fill,
+  centered,
+  struck,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const inks = useInks();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScaleOf(variant)}
+      style={[
+        typography[variant],
+        inks[color],
+        styles.text,
+        fill && styles.fill,
+        centered && styles.centered,
+        struck && styles.struck,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useInks = themedStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])) as Record<
+      ColorRole,
+      TextStyle
+    >,
+);
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%', minWidth: 0 },
+  fill: { flex: 1 },
+  centered: { textAlign: 'center' },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,60 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { NoticeBanner } from '@/components/layout/NoticeBanner';
+import { preloadOnDemandParts } from '@/components/layout/on-demand';
+import { SiblingSwitcher } from '@/components/students/SiblingSwitcher';
+import { closeSwitcher } from '@/src/state/switcher';
+import { useTheme, type Theme } from '@/src/theme/theme';
+
+import { linking } from './links';
+import { Navigators } from './Navigators';
+import { NoticeTaps } from './NoticeTaps';
+
+const PRELOAD_DELAY_MS = 1500;
+// A fixed title keeps children's names out of the browser's history.
+const DOCUMENT_TITLE = { enabled: false };
+
+function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.ground,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.cardEdge,
+      notification: colors.bad,
+    },
+  };
+}
+
+export function AppNavigation(): ReactNode {
+  const theme = useTheme();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(preloadOnDemandParts, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer
+      theme={toNavigationTheme(theme)}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setIsReady(true)}
+      onStateChange={closeSwitcher}
+    >
+      <Navigators />
+      <SiblingSwitcher />
+      <NoticeBanner />
+      {isReady && <NoticeTaps />}
+    </NavigationContainer>
+  );
+}

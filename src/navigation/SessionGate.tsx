@@ -1,0 +1,37 @@
+import { useEffect, type ReactNode } from 'react';
+
+import { InactiveSchoolScreen } from '@/app/inactive-school';
+import { LoadingProfileScreen } from '@/app/loading-profile';
+import { NotLinkedScreen } from '@/app/not-linked';
+import { SignInScreen } from '@/app/sign-in';
+import { FamilyContext } from '@/hooks/use-family';
+import { useUpkeep } from '@/hooks/use-upkeep';
+import { useAccess, useSession, type Family } from '@/src/state/family';
+
+import { AppNavigation } from './AppNavigation';
+import { forgetLaunchLink } from './launch-link';
+
+type Props = { family: Family };
+
+function SignedIn({ family }: Props): ReactNode {
+  useUpkeep(family.students);
+  useEffect(
+    () => () => {
+      if (!useAccess.getState().token) forgetLaunchLink();
+    },
+    [],
+  );
+  return (
+    <FamilyContext value={family}>
+      {family.students.length > 0 ? <AppNavigation /> : <NotLinkedScreen />}
+    </FamilyContext>
+  );
+}
+
+/** Chooses between signing in and the app. Nothing of one session stays mounted into the next. */
+export function SessionGate(): ReactNode {
+  const { token, endedBy } = useAccess();
+  const family = useSession((session) => session.family);
+  if (!token) return endedBy === 'school_inactive' ? <InactiveSchoolScreen /> : <SignInScreen />;
+  return family ? <SignedIn family={family} /> : <LoadingProfileScreen />;
+}
