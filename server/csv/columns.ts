@@ -2,8 +2,19 @@ import { z } from 'zod';
 
 import { bellTimeSchema, instantSchema, schoolDateSchema } from '@/src/types/common';
 
+import { recordIdSchema } from '../records/document';
+
 import { readDate, readInstant, readTime, type DateSettings } from './dates';
-import { readBoolean, readChoice, readList, readNumber, readWeekday, readWeekdays } from './values';
+import {
+  readBoolean,
+  readChoice,
+  readId,
+  readLabel,
+  readList,
+  readNumber,
+  readWeekday,
+  readWeekdays,
+} from './values';
 
 type Reader = (text: string) => unknown;
 
@@ -38,6 +49,8 @@ function remembering(read: Reader): Reader {
 function readerFor(field: string, type: z.core.$ZodType, settings: DateSettings): Reader {
   if (field === 'weekday') return readWeekday;
   if (field === 'workingDays') return readWeekdays;
+  if (['className', 'section', 'rollNo'].includes(field)) return readLabel;
+  if (type === recordIdSchema) return readId;
   if (type === schoolDateSchema) return remembering((text) => readDate(text, settings));
   if (type === instantSchema) return remembering((text) => readInstant(text, settings));
   if (type === bellTimeSchema) return readTime;

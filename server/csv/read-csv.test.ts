@@ -51,6 +51,7 @@ function asSaved(text, habits) {
     if (!habits.typesLoosely) return dated;
     return dated
       .replace(/^0(\d:\d\d)$/, '$1')
+      .replace(/^\d$/, '$&.0')
       .replace(/^(present|late|parent|academic|no)$/, (word) => word.toUpperCase())
       .replace(/^(Mon|Tue)s?day$/, '$1');
   };
@@ -124,6 +125,7 @@ describe('reading CSV files', () => {
     ['holidays.csv', 'date,title\n2027-01-01,"New\n2027-01-02,Next', 'row 2, title: Has a stray'],
     ['holidays.csv', 'Days off\n\nDate,title\n\n03/04/2027,A', /row 5, Date: .*--date-order/],
     ['attendance.csv', 'studentId,date,status\ns1,2027-01-11,L', '"L" is not one of present,'],
+    ['teachers.csv', 'id,name\n1.23457E+11,A', 'row 2, id: "1.23457E+11" is a number that a'],
     ['school.csv', examples['school.csv'].split('\n')[0], 'Must have one row, and has 0'],
   ])('refuses %s holding %j', (name, text, message) => {
     expect(refusal({ [name]: text })).toMatch(message);

@@ -29,7 +29,7 @@ function readCell(column: Column, cell: string): unknown {
 
 function causeOf(error: CellError, cell: string): string {
   const text = cell.trim().slice(0, LONGEST_QUOTED_TEXT);
-  return text ? `"${text}" ${error.message}` : error.message;
+  return text ? `${JSON.stringify(text)} ${error.message}` : error.message;
 }
 
 /** One CSV file's rows as typed values. Throws a `RecordsError` that names the file as its list. */

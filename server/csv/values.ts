@@ -25,6 +25,18 @@ export function readWeekday(text: string): number {
   return index + 1;
 }
 
+export function readId(text: string): string {
+  if (/^\d+([.,]\d+)?E\+\d+$/i.test(text)) {
+    throw new CellError('is a number that a spreadsheet shortened. Format the column as text');
+  }
+  return text;
+}
+
+/** Class "7.0" is class 7. Kept as typed, it would match no timetable and raise no error. */
+export function readLabel(text: string): string {
+  return readId(text).replace(/^(\d+)[.,]0+$/, '$1');
+}
+
 export function readList(text: string): string[] {
   return text
     .split(/[,;|\n]/)
