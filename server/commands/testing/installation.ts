@@ -51,11 +51,11 @@ export class Installation {
     return name;
   }
 
-  start(args: string[], env: Record<string, string> = {}): Running {
+  start(args: string[]): Running {
     const child = spawn(process.execPath, [CLI, ...args], {
       cwd: this.folder,
       // Only PATH is handed down, so that a developer's own settings cannot reach a real database.
-      env: { PATH: process.env.PATH, DATABASE_URL: this.database, ...env } as NodeJS.ProcessEnv,
+      env: { PATH: process.env.PATH, NODE_ENV: 'production', DATABASE_URL: this.database },
     });
     const output = { stdout: '', stderr: '' };
     for (const name of ['stdout', 'stderr'] as const) {
