@@ -12,7 +12,7 @@ type SchoolTable = {
 }[keyof Tables];
 type Column<T extends SchoolTable> = keyof Tables[T] & string;
 
-/** The primary keys, after `schoolId`, of the tables that are written in bulk. */
+/** The primary keys, less `schoolId`, of the tables that are written in bulk. */
 const KEYS = {
   accounts: ['id'],
   students: ['id'],

@@ -19,7 +19,9 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   }
 
   const { status, code, message } = asApiError(error);
-  if (status === 500 && !(error instanceof ApiError))
+  // A shutdown does not wait for a request whose caller has hung up.
+  const abandoned = request.socket.destroyed && !request.server.server.listening;
+  if (status === 500 && !(error instanceof ApiError) && !abandoned)
     request.log.error({ err: error, req: request }, 'Request failed');
   if (error instanceof TooManyError) reply.header('retry-after', error.retryAfterSeconds);
   reply.code(status).send({ code, message });

@@ -18,6 +18,7 @@ export function sendAnswer(reply: FastifyReply, answer: Answer): FastifyReply {
   reply.type('application/json; charset=utf-8');
   if (answer.body.length < COMPRESS_FROM_BYTES || !ACCEPTS_GZIP.test(encodings))
     return reply.send(answer.body);
-  answer.gzipped ??= gzipSync(answer.body);
+  // Copied, because zlib hands out part of a 16 KB block, which the cache would then keep whole.
+  answer.gzipped ??= Buffer.from(gzipSync(answer.body));
   return reply.header('content-encoding', 'gzip').send(answer.gzipped);
 }

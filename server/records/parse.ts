@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sameFields } from '../collections';
 import { deletedRowSchemas, LIST_NAMES, rowSchemas, schoolRowSchema } from './document';
 import type { ListName, Records } from './document';
 import { checkKeys } from './keys';
@@ -39,7 +40,8 @@ function parseRow(
       );
     }
   }
-  return data;
+  // Most rows need no tidying. Keeping those as they came halves a large document's memory.
+  return isObject(data) && isObject(row) && sameFields(data, row) ? row : data;
 }
 
 // Row by row, so that a large document can be given up after its first problems.

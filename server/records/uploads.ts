@@ -20,7 +20,13 @@ const WORKER = import.meta.url.endsWith('.ts')
 
 async function loadInWorker(job: LoadJob): Promise<LoadResult> {
   const url = new URL(WORKER.file, import.meta.url);
-  const worker = new Worker(url, { workerData: job, execArgv: WORKER.execArgv });
+  const worker = new Worker(url, {
+    workerData: job,
+    transferList: [job.bytes.buffer as ArrayBuffer],
+    execArgv: WORKER.execArgv,
+    // Several times what the largest document needs. A lower ceiling makes V8 collect sooner.
+    resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 },
+  });
   const [outcome] = (await once(worker, 'message')) as [LoadOutcome];
   if ('problems' in outcome) throw new RecordsError(outcome.problems);
   return outcome.result;

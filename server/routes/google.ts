@@ -79,7 +79,12 @@ export function googleRoutes(api: Api, services: Services, options: GoogleRouteO
       if (!client)
         return reply.redirect(withQuery(returnTo, { error: 'google_not_configured', state }));
       const flow = await beginFlow(services, request.query);
-      return reply.redirect(await client.signInPage(flow, callbackOf(request)));
+      // A person is looking at this answer, so a failure goes back to the app to be explained.
+      const next = await client.signInPage(flow, callbackOf(request)).catch((err: unknown) => {
+        request.log.error({ err }, 'Could not reach Google');
+        return withQuery(returnTo, { error: 'server_error', state });
+      });
+      return reply.redirect(next);
     },
   );
 

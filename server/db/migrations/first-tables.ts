@@ -1,8 +1,8 @@
 const OF_ACCOUNT = `foreign key ("schoolId", "accountId") references accounts ("schoolId", id) on delete cascade`;
 const OF_STUDENT = `foreign key ("schoolId", "studentId") references students ("schoolId", id) on delete cascade`;
 
-// Secondary indexes do not start with "schoolId". During a school's first load the planner has no
-// statistics, and would take such an index for a lookup by primary key.
+// No index of a large table starts with "schoolId". During a school's first load PostgreSQL has no
+// statistics, expects few rows for it, and would walk them all for each lookup.
 export const firstTables = [
   `create table schools (
     id text not null primary key, "keyHash" text not null unique, sequence integer not null,
@@ -52,7 +52,7 @@ export const firstTables = [
     "slotId" text, "slotSubject" text, "studentIds" text, date text not null, subject text,
     topic text not null, homework text, "homeworkDue" text, "teacherId" text,
     "updatedAt" text not null, arrival text not null,
-    primary key ("schoolId", id))`,
+    primary key (id, "schoolId"))`,
   `create index "entriesByClass" on entries ("className", section, "schoolId", date)`,
   `create index "entriesBySlot" on entries ("slotId", "schoolId")`,
 
@@ -63,12 +63,12 @@ export const firstTables = [
   // No foreign key: checking one for each of a year's rows would dominate a load.
   `create table attendance (
     "schoolId" text not null, "studentId" text not null, date text not null, status text not null,
-    primary key ("schoolId", "studentId", date))`,
+    primary key ("studentId", "schoolId", date))`,
 
   `create table remarks (
     "schoolId" text not null, id text not null, "studentId" text not null, category text not null,
     text text not null, "teacherId" text, "createdAt" text not null, "readAt" text,
-    primary key ("schoolId", id), ${OF_STUDENT})`,
+    primary key (id, "schoolId"), ${OF_STUDENT})`,
   `create index "remarksByStudent" on remarks ("studentId", "schoolId")`,
 
   `create table "remarkReads" (
