@@ -101,6 +101,15 @@ it("logs a failure without secrets or a child's text, and tells the caller nothi
   }
 });
 
+it('takes a POST that names a type but has no body, where none is needed', async () => {
+  const { mother } = await oakServer();
+  for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
+    expect(
+      await mother.outcome('POST', '/remarks/r1/read', undefined, { 'content-type': type }),
+    ).toBe('204');
+  }
+});
+
 it('is healthy only while the database answers', async () => {
   const { db, nobody } = await emptyServer();
   expect([await nobody.outcome('GET', '/health'), await nobody.outcome('HEAD', '/health')]).toEqual(

@@ -1,3 +1,5 @@
+import type { CompiledQuery } from 'kysely';
+
 import { ApiError } from '../api-error';
 import { keyOf } from '../collections';
 import type { SchoolWrite } from '../db/database';
@@ -14,8 +16,7 @@ export type Session = Tables['sessions'] &
   Standing &
   Pick<Tables['schools'], 'sequence' | 'revision'>;
 
-/** The one query that every signed-in request makes. Nothing about a session is cached. */
-export function findSessions(sql: Sql, tokenHashes: string[]): Promise<Session[]> {
+function sessionsQuery(sql: Sql, tokenHashes: string[]): CompiledQuery<Session> {
   return sql
     .selectFrom('sessions')
     .innerJoin('accounts', (join) =>
@@ -27,7 +28,20 @@ export function findSessions(sql: Sql, tokenHashes: string[]): Promise<Session[]
     .selectAll('sessions')
     .select(['disabled', 'active', 'sequence', 'revision'])
     .where('tokenHash', 'in', tokenHashes)
-    .execute();
+    .compile();
+}
+
+export async function findSessions(sql: Sql, tokenHashes: string[]): Promise<Session[]> {
+  return (await sql.executeQuery(sessionsQuery(sql, tokenHashes))).rows;
+}
+
+const singleQueries = new WeakMap<Sql, CompiledQuery<Session>>();
+
+/** Every signed-in request asks this, so the query is built once. Its answer is never cached. */
+async function findSession(sql: Sql, tokenHash: string): Promise<Session | undefined> {
+  const query = singleQueries.get(sql) ?? sessionsQuery(sql, [tokenHash]);
+  singleQueries.set(sql, query);
+  return (await sql.executeQuery<Session>({ ...query, parameters: [tokenHash] })).rows[0];
 }
 
 export function refusalOf({ disabled, active }: Standing): ApiError | undefined {
@@ -36,7 +50,7 @@ export function refusalOf({ disabled, active }: Standing): ApiError | undefined 
 }
 
 async function requireSession(sql: Sql, tokenHash: string, now: Date): Promise<Session> {
-  const [session] = await findSessions(sql, [tokenHash]);
+  const session = await findSession(sql, tokenHash);
   if (!session || session.lastUsedAt <= instant(now, -SESSION_MS))
     throw new ApiError('unauthenticated');
   const refusal = refusalOf(session);

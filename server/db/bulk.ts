@@ -38,49 +38,31 @@ export function rowKey(table: BulkTable, row: Fields): string {
   return keyOf(...keyValues(table, row));
 }
 
-async function forEachMatch<T extends SchoolTable>(
-  { sql, schoolId }: SchoolScope,
+type ByColumn = <T extends SchoolTable>(
+  scope: SchoolScope,
+  table: T,
   column: Column<T>,
   values: Iterable<string>,
-  statement: (condition: RawBuilder<unknown>) => RawBuilder<Tables[T]>,
-): Promise<Tables[T][]> {
-  const found: Tables[T][][] = [];
-  for (const chunk of chunksOf([...new Set(values)], ROWS_PER_STATEMENT)) {
-    const condition = raw`"schoolId" = ${schoolId} and ${raw.ref(column)} in (${raw.join(chunk)})`;
-    found.push((await statement(condition).execute(sql)).rows);
-  }
-  return found.flat();
+) => Promise<Tables[T][]>;
+
+/** `statement` is given a `from … where …` clause, once for each chunk of the values. */
+function byColumn(statement: (matching: RawBuilder<unknown>) => RawBuilder<unknown>): ByColumn {
+  return async ({ sql, schoolId }, table, column, values) => {
+    const found: unknown[][] = [];
+    for (const chunk of chunksOf([...new Set(values)], ROWS_PER_STATEMENT)) {
+      const matching = raw`from ${raw.table(table)}
+        where "schoolId" = ${schoolId} and ${raw.ref(column)} in (${raw.join(chunk)})`;
+      found.push((await statement(matching).execute(sql)).rows);
+    }
+    return found.flat() as Tables[typeof table][];
+  };
 }
 
 /** The school's rows whose column holds one of the values. */
-export function findRows<T extends SchoolTable>(
-  scope: SchoolScope,
-  table: T,
-  column: Column<T>,
-  values: Iterable<string>,
-): Promise<Tables[T][]> {
-  return forEachMatch<T>(
-    scope,
-    column,
-    values,
-    (condition) => raw`select * from ${raw.table(table)} where ${condition}`,
-  );
-}
+export const findRows = byColumn((matching) => raw`select * ${matching}`);
 
 /** Deletes the rows that `findRows` would find, and returns them. */
-export function removeRows<T extends SchoolTable>(
-  scope: SchoolScope,
-  table: T,
-  column: Column<T>,
-  values: Iterable<string>,
-): Promise<Tables[T][]> {
-  return forEachMatch<T>(
-    scope,
-    column,
-    values,
-    (condition) => raw`delete from ${raw.table(table)} where ${condition} returning *`,
-  );
-}
+export const removeRows = byColumn((matching) => raw`delete ${matching} returning *`);
 
 /** Deletes rows by primary key, and returns those that were there. */
 export async function removeByKey<T extends BulkTable>(

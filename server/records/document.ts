@@ -8,6 +8,7 @@ import { remarkCategorySchema } from '@/src/types/remarks';
 
 import { isStorable, storableText, UNSTORABLE } from '../text';
 
+export const MOST_ITEMS_IN_FIELD = 1000;
 const LONGEST_YEAR_DAYS = 731;
 // Ids become path segments and object keys, where these three mean something else.
 const RESERVED_IDS = ['.', '..', '__proto__'];
@@ -101,7 +102,7 @@ export const rowSchemas = {
       teacherId: id.nullish(),
       validFrom: date.nullish(),
       validTo: date.nullish(),
-      studentIds: z.array(id).max(1000).nullish(),
+      studentIds: z.array(id).max(MOST_ITEMS_IN_FIELD).nullish(),
     })
     .refine((row) => row.startTime < row.endTime, {
       path: ['endTime'],

@@ -4,8 +4,8 @@ import { Database } from '../db/database';
 import type { DatabaseSource } from '../db/database';
 import { RecordsError } from './document';
 import type { RecordsProblem } from './document';
+import { parseJson } from './json';
 import { loadRecords } from './load';
-import { parseJson } from './parse';
 import type { LoadResult } from './result';
 
 export type LoadJob = { source: DatabaseSource; schoolId: string; bytes: Uint8Array; now: Date };

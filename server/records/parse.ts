@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { sameFields } from '../collections';
-import { deletedRowSchemas, LIST_NAMES, rowSchemas, schoolRowSchema } from './document';
+import {
+  deletedRowSchemas,
+  LIST_NAMES,
+  MOST_ITEMS_IN_FIELD,
+  rowSchemas,
+  schoolRowSchema,
+} from './document';
 import type { ListName, Records } from './document';
 import { checkKeys } from './keys';
 import { documentError, Problems } from './problems';
@@ -19,6 +25,15 @@ function isObject(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+/** zod would report on every item of a list before it looked at the length. */
+function overlongField(row: Fields): string | undefined {
+  for (const field in row) {
+    const value = row[field];
+    if (Array.isArray(value) && value.length > MOST_ITEMS_IN_FIELD) return field;
+  }
+  return undefined;
+}
+
 function parseRow(
   schema: z.ZodType,
   row: unknown,
@@ -26,6 +41,12 @@ function parseRow(
   index: number | null,
   problems: Problems,
 ): unknown {
+  const overlong = isObject(row) && overlongField(row);
+  if (overlong) {
+    problems.add(list, index, overlong, 'Has more than 1,000 items');
+    return undefined;
+  }
+
   const { data, error } = z.safeParse(schema, row, { error: explain });
   for (const issue of error?.issues ?? []) {
     if (issue.code === 'unrecognized_keys') {
@@ -81,12 +102,4 @@ export function parseRecords(document: unknown, schoolId: string): Records {
   checkKeys(records, schoolId, problems);
   problems.throwIfAny();
   return records;
-}
-
-export function parseJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  } catch (error) {
-    throw documentError(`Is not JSON in UTF-8: ${(error as Error).message}`);
-  }
 }

@@ -75,6 +75,7 @@ const CASES: [any, string, number | null, string | null, RegExp][] = [
   ],
   [{ slots: [slot({ teacherId: 'ghost' })] }, 'slots', 1, 'teacherId', /"ghost"/],
   [{ slots: [slot({ studentIds: ['ghost'] })] }, 'slots', 1, 'studentIds', /"ghost"/],
+  [{ slots: [slot({ studentIds: Array(1001).fill(0) })] }, 'slots', 1, 'studentIds', /1,000/],
   [{ entries: [entry({ date: '2027-02-30' })] }, 'entries', 1, 'date', /real date/],
   [{ entries: [entry({ topic: 'a\0b' })] }, 'entries', 1, 'topic', /NUL/],
   [{ entries: [entry({ topic: '\ud83d' })] }, 'entries', 1, 'topic', /broken Unicode/],
@@ -127,6 +128,16 @@ it('names the problems of several lists together, up to a thousand', async () =>
     `links, row 1, accountId: "y" is not among the school's accounts`,
   ]);
   expect((await refusal({ entries: Array(5000).fill({}) })).problems).toHaveLength(1000);
+});
+
+it('refuses more rows than a document can hold before parsing them, but not braces in text', async () => {
+  const { school } = await oakServer();
+  const { body } = await school.call('PUT', '/school/records', { entries: Array(3e6).fill({}) });
+  expect(body.message).toBe('document: Has too many rows');
+
+  const topic = `\\"${'{['.repeat(4999)}`;
+  const entries = Array.from({ length: 300 }, (_, i) => entry({ id: `n${i}`, topic }));
+  expect((await school.load({ entries })).counts.entries.added).toBe(300);
 });
 
 it('needs the school in the first document', async () => {

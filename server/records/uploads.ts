@@ -5,9 +5,9 @@ import type { Database } from '../db/database';
 import type { Clock } from '../time';
 import { Turns } from '../turns';
 import { RecordsError } from './document';
+import { parseJson } from './json';
 import { loadRecords } from './load';
 import type { LoadJob, LoadOutcome } from './load.worker';
-import { parseJson } from './parse';
 import type { LoadResult } from './result';
 
 /** A document up to this size loads sooner than a worker starts. */
@@ -25,7 +25,7 @@ async function loadInWorker(job: LoadJob): Promise<LoadResult> {
     transferList: [job.bytes.buffer as ArrayBuffer],
     execArgv: WORKER.execArgv,
     // Several times what the largest document needs. A lower ceiling makes V8 collect sooner.
-    resourceLimits: { maxOldGenerationSizeMb: 768, maxYoungGenerationSizeMb: 24 },
+    resourceLimits: { maxOldGenerationSizeMb: 1536, maxYoungGenerationSizeMb: 24 },
   });
   const [outcome] = (await once(worker, 'message')) as [LoadOutcome];
   if ('problems' in outcome) throw new RecordsError(outcome.problems);

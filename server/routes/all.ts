@@ -23,8 +23,11 @@ export async function apiRoutes(
   services: Services,
   options: GoogleRouteOptions,
 ): Promise<void> {
-  api.addHook('onRequest', async (_request, reply) => {
+  api.addHook('onRequest', async ({ headers }, reply) => {
     reply.headers(API_HEADERS);
+    // Many clients name a type on every POST. Fastify would refuse that where there is no body.
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (!hasBody) delete headers['content-type'];
   });
   requireCredentials(api, services);
   await api.register(compress, {

@@ -6,11 +6,10 @@ import { ApiError } from '../api-error';
 import type { Api } from '../http/api';
 import { SCHOOL_KEY } from '../http/authentication';
 import { recordsDocumentSchema, recordsProblemSchema } from '../records/document';
+import { DOCUMENT_BYTES } from '../records/json';
 import { loadResultSchema } from '../records/result';
 import { Uploads } from '../records/uploads';
 import type { Services } from '../services';
-
-const DOCUMENT_BYTES = 50 * 1024 * 1024;
 
 /** Needs a scope of its own: it takes JSON as bytes, to be parsed and checked by the loader. */
 export function schoolRecordsRoute(api: Api, { db, now }: Services): void {
