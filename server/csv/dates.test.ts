@@ -55,6 +55,7 @@ describe('instants', () => {
     ['2027-01-11 15:10', 'Asia/Kolkata', '2027-01-11T09:40:00Z'],
     ['11 Jan 2027', 'Europe/London', '2027-01-11T12:00:00Z'],
     ['2027-03-14 3:30 AM', 'America/New_York', '2027-03-14T07:30:00Z'],
+    ['2027-03-14 1:30 AM', 'America/New_York', '2027-03-14T06:30:00Z'],
     ['2027-01-11 15:10:00 +01:00', null, '2027-01-11T14:10:00Z'],
   ])('reads %s in %s', (text, timeZone, instant) => {
     expect(Date.parse(readInstant(text, { timeZone }))).toBe(Date.parse(instant));

@@ -2,8 +2,10 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
-import { isSchoolDate } from '@/src/domain/calendar';
+import { addDays, isSchoolDate } from '@/src/domain/calendar';
 import { instantSchema, type BellTime, type SchoolDate } from '@/src/types/common';
+
+import { instant, MINUTE_MS, utcOffsetsBetween } from '../time';
 
 import { CellError } from './cell-error';
 import { DATE_ORDERS, type DateOrder } from './date-order';
@@ -65,9 +67,16 @@ export function readTime(text: string): BellTime {
   return readClock(text).slice(0, 5);
 }
 
-function offsetAt(instant: string, timeZone: string): string {
-  const zone = new Date(instant).toLocaleString('en', { timeZone, timeZoneName: 'longOffset' });
-  return /[+-]\d\d:\d\d$/.exec(zone)?.[0] ?? 'Z';
+function instantOnClock(local: string, timeZone: string): string {
+  const date = local.slice(0, 10);
+  const readings = utcOffsetsBetween(timeZone, addDays(date, -1), addDays(date, 1)).map(
+    ({ from, minutes }) => ({
+      from,
+      time: instant(`${local}Z`, -minutes * MINUTE_MS),
+    }),
+  );
+  // Near a clock change, the latest offset that had begun by then is the one on the clock.
+  return readings.reduce((best, reading) => (reading.time >= reading.from ? reading : best)).time;
 }
 
 /** With no UTC offset the time is on the school's clock, and a date alone means its noon. */
@@ -83,6 +92,5 @@ export function readInstant(text: string, settings: DateSettings): string {
       'has no UTC offset. Add one, such as +05:30, or give the school a timeZone',
     );
   }
-  // The first offset is a guess that lands within hours; the second is right across a clock change.
-  return local + offsetAt(local + offsetAt(`${local}Z`, timeZone), timeZone);
+  return instantOnClock(local, timeZone);
 }
