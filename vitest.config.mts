@@ -6,7 +6,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    include: ['server/**/*.test.ts', 'src/domain/**/*.test.ts'],
+    include: ['server/**/*.test.ts', 'src/{domain,theme}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

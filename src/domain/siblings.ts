@@ -34,15 +34,17 @@ function initialsChoices(student: Student, position: number): string[] {
   );
 }
 
-/** For each student, the first of their choices that no sibling has at the same step. */
+/** For each student, the first choice that no sibling has at the same step or has already taken. */
 function firstUnique(choices: string[][]): string[] {
-  const same = (a: string, b?: string): boolean => a.toLowerCase() === b?.toLowerCase();
-  return choices.map(
-    (own) =>
-      own.find((choice, step) =>
-        choices.every((other) => other === own || !same(choice, other[step])),
-      ) ?? '',
-  );
+  const taken: string[] = [];
+  for (const own of choices) {
+    const isFree = (choice: string, step: number): boolean => {
+      const rivals = choices.filter((other) => other !== own).map((other) => other[step]);
+      return [...rivals, ...taken].every((rival) => rival?.toLowerCase() !== choice.toLowerCase());
+    };
+    taken.push(own.find(isFree) ?? '');
+  }
+  return taken;
 }
 
 /** Children keep their colour when a sibling joins or leaves. A newcomer takes the first free one. */

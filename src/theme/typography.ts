@@ -6,7 +6,8 @@ import { scalable } from './text-scale';
 
 type Face = { font: FontName; size: number; line: number; maxScale?: number; extra?: TextStyle };
 
-// Text that is already large, or that shares a row of five or seven, grows less than the rest.
+// Text that is already large, that stays pinned over the page, or that shares a row of five or
+// seven grows less than the rest.
 const faces = {
   figure: { font: 'JakartaHeavy', size: 28, line: 34, maxScale: 1.4 },
   title: {
@@ -16,10 +17,18 @@ const faces = {
     maxScale: 1.3,
     extra: { letterSpacing: -0.5 },
   },
-  heading: { font: 'JakartaHeavy', size: 17, line: 22, maxScale: 1.6 },
+  subtitle: {
+    font: 'JakartaHeavy',
+    size: 20,
+    line: 30,
+    maxScale: 1.3,
+    extra: { letterSpacing: -0.4 },
+  },
+  heading: { font: 'JakartaHeavy', size: 17, line: 22, maxScale: 1.4 },
   body: { font: 'JakartaMedium', size: 15, line: 21 },
   strong: { font: 'JakartaBold', size: 15, line: 21 },
   small: { font: 'JakartaMedium', size: 13, line: 18 },
+  smallPinned: { font: 'JakartaMedium', size: 13, line: 18, maxScale: 1.3 },
   smallStrong: { font: 'JakartaBold', size: 13, line: 18 },
   caption: { font: 'JakartaMedium', size: 11, line: 15 },
   captionStrong: { font: 'JakartaBold', size: 12, line: 16 },
@@ -27,6 +36,7 @@ const faces = {
     font: 'JakartaHeavy',
     size: 11,
     line: 15,
+    maxScale: 1.5,
     extra: { letterSpacing: 1.2, textTransform: 'uppercase' },
   },
   compact: { font: 'JakartaBold', size: 11, line: 15, maxScale: 1 },
