@@ -13,7 +13,7 @@ export function RequestRemarkScreen({ navigation }: Props): ReactNode {
   const student = useStudent();
   return (
     <KeyboardSpace>
-      <Screen title="Request Remark" hasBack>
+      <Screen title="Request Remark" smallTitle hasBack>
         <RequestForm key={student.id} onSent={() => navigation.popTo('Requests')} />
       </Screen>
     </KeyboardSpace>

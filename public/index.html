@@ -18,6 +18,8 @@
       #root {
         height: 100%;
         margin: 0;
+        /* A swipe past the year's first day must not be taken for the browser's Back. */
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;

@@ -16,6 +16,7 @@ import type { AttendanceRecord } from '@/src/types/attendance';
 import { standingTone } from './StandingTag';
 
 const AXIS_WIDTH = 38;
+const END_GAP = 6;
 const CARD_INSET = 2 * (GUTTER + 15);
 const ROOM_FOR_A_NAME = 28;
 
@@ -23,7 +24,8 @@ type Props = { records: AttendanceRecord[]; threshold: number };
 
 export function MonthlyBars({ records, threshold }: Props): ReactNode {
   const { colors } = useTheme();
-  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - CARD_INSET - AXIS_WIDTH;
+  const width =
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - CARD_INSET - AXIS_WIDTH - END_GAP;
   const months = monthlyStanding(records, threshold);
   const step = width / months.length;
   const barWidth = Math.min(step * 0.6, 32);
@@ -73,14 +75,12 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
             referenceLine1Config={{
               color: colors.text,
               thickness: 2,
-              dashWidth: 5,
-              dashGap: 4,
               width,
             }}
           />
         </View>
       </View>
-      <Text variant="small" color="muted">{`The dashed line is the ${threshold}% threshold.`}</Text>
+      <Text variant="small" color="muted">{`The line is the ${threshold}% threshold.`}</Text>
     </Card>
   );
 }

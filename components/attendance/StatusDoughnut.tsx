@@ -14,8 +14,8 @@ import { useTextScale } from '@/src/theme/text-scale';
 import { useTheme } from '@/src/theme/theme';
 import type { AttendanceRecord } from '@/src/types/attendance';
 
-import { STATUS_TONES } from './status-tones';
-
+// The warning colour for text is too close to red to be a slice beside it.
+const FILLS = { present: 'good', absent: 'bad', late: 'warningFill', excused: 'info' } as const;
 const COUNTED = ['present', 'absent', 'late'] as const;
 
 type Props = { records: AttendanceRecord[] };
@@ -26,7 +26,7 @@ export function StatusDoughnut({ records }: Props): ReactNode {
   const counts = tally(records);
   const slices = COUNTED.filter((status) => counts[status] > 0).map((status) => ({
     value: counts[status],
-    color: colors[STATUS_TONES[status]],
+    color: colors[FILLS[status]],
   }));
 
   return (
@@ -52,7 +52,7 @@ export function StatusDoughnut({ records }: Props): ReactNode {
               <Icon
                 name={status === 'excused' ? 'ellipse-outline' : 'ellipse'}
                 size={12}
-                color={STATUS_TONES[status]}
+                color={FILLS[status]}
               />
               <Text variant="small" color="secondary" fill>
                 {capitalised(status)}

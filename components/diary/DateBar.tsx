@@ -49,7 +49,7 @@ export function DateBar({ date, onTurn }: Props): ReactNode {
           </Text>
           <Icon name="calendar-outline" size={16} color="accent" />
         </View>
-        <Text variant="small" color="muted" centered>
+        <Text variant="smallPinned" color="muted" centered>
           {summary}
         </Text>
       </Touchable>

@@ -18,6 +18,8 @@ type Props = {
   title: string;
   /** The student's class, unless given. */
   eyebrow?: string;
+  /** For a long title that shares its line with the back button and the chip. */
+  smallTitle?: boolean;
   hasBack?: boolean;
   /** False where the screen has its own switcher or shows no student's data. */
   hasChip?: boolean;
@@ -30,6 +32,7 @@ type Props = {
 export function Screen({
   title,
   eyebrow,
+  smallTitle,
   hasBack,
   hasChip = true,
   actions,
@@ -49,7 +52,7 @@ export function Screen({
           {hasBack && (
             <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
           )}
-          <Title eyebrow={eyebrow ?? classLabel(student)} title={title} />
+          <Title eyebrow={eyebrow ?? classLabel(student)} title={title} small={smallTitle} />
           <Row>
             {actions}
             {hasChip && hasSiblings && <StudentChip />}

@@ -26,7 +26,7 @@ export function RemarksTabs({ open }: Props): ReactNode {
           onPress={() => navigation.dispatch(StackActions.popTo(screen))}
           style={[styles.tab, screen === open && styles.selected]}
         >
-          <Text variant="strong" color={screen === open ? 'text' : 'muted'} centered>
+          <Text variant="compactFigure" color={screen === open ? 'text' : 'muted'} centered>
             {label}
           </Text>
         </Touchable>

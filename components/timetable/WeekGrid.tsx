@@ -5,16 +5,23 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/use-school-time';
 import { weekdayOf } from '@/src/domain/calendar';
-import { shortDate } from '@/src/domain/date-labels';
+import { dayOfMonth, shortWeekday } from '@/src/domain/date-labels';
 import { bellStates, subjectsOf, type Period, type Schedule } from '@/src/domain/timetable';
 import { weekGrid, type GridDay } from '@/src/domain/week-grid';
 import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/theme';
 import type { SchoolDate } from '@/src/types/common';
 
-// Wide enough for a long subject in full. What does not fit scrolls sideways under the periods.
-const DAY_WIDTH = 98;
 const PERIOD_WIDTH = 46;
+const LETTER_WIDTH = 6.8;
+const CELL_INSET = 13;
+
+/** As wide as the day's longest word, within reason. What does not fit scrolls under the periods. */
+function columnWidth({ periods, closedFor = '' }: GridDay): number {
+  const text = [closedFor, ...periods.flatMap(({ taken }) => subjectsOf(taken))].join(', ');
+  const letters = Math.max(...text.split(' ').map((word) => word.length));
+  return Math.min(Math.max(letters, 7), 18) * LETTER_WIDTH + CELL_INSET;
+}
 
 type CellProps = { day: GridDay; row: Period; isNow: boolean; width: number };
 
@@ -62,15 +69,19 @@ export function WeekGrid({ schedule, date }: Props): ReactNode {
   const [scrollX] = useState(() => new Animated.Value(0));
   const { days, rows } = weekGrid(schedule, date);
   const bells = bellStates(schedule, now.date, now);
-  const width = DAY_WIDTH * textScale;
+  const columns = days.map((day) => ({ day, width: columnWidth(day) * textScale }));
   const pinned = [
     styles.period,
     { width: PERIOD_WIDTH * textScale, transform: [{ translateX: scrollX }] },
   ];
 
   const showOpenDay = (): void => {
-    const daysBefore = weekdayOf(date) - (textScale > 1 ? 1 : 2);
-    scroller.current?.scrollTo({ x: daysBefore * width, animated: false });
+    // The day before shows too, where there is room.
+    const passed = columns.slice(0, Math.max(weekdayOf(date) - (textScale > 1 ? 1 : 2), 0));
+    scroller.current?.scrollTo({
+      x: passed.reduce((x, { width }) => x + width, 0),
+      animated: false,
+    });
   };
 
   return (
@@ -80,16 +91,17 @@ export function WeekGrid({ schedule, date }: Props): ReactNode {
         horizontal
         bounces={false}
         tabIndex={0}
+        contentContainerStyle={styles.grows}
         onContentSizeChange={showOpenDay}
         scrollEventThrottle={1}
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
           useNativeDriver: true,
         })}
       >
-        <View role="table" aria-label="Week timetable">
+        <View role="table" aria-label="Week timetable" style={styles.grows}>
           <View role="row" style={styles.row}>
             <Animated.View role="cell" style={pinned} />
-            {days.map((day) => (
+            {columns.map(({ day, width }) => (
               <View
                 key={day.date}
                 role="columnheader"
@@ -101,7 +113,7 @@ export function WeekGrid({ schedule, date }: Props): ReactNode {
                 ]}
               >
                 <Text variant="captionStrong" color={day.closedFor ? 'secondary' : 'accent'}>
-                  {shortDate(day.date)}
+                  {`${shortWeekday(day.date)} ${dayOfMonth(day.date)}`}
                 </Text>
                 {day.closedFor && (
                   <Text variant="caption" color="secondary">
@@ -119,7 +131,7 @@ export function WeekGrid({ schedule, date }: Props): ReactNode {
                   {row.startTime}
                 </Text>
               </Animated.View>
-              {days.map((day) => (
+              {columns.map(({ day, width }) => (
                 <Cell
                   key={day.date}
                   day={day}
@@ -148,7 +160,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.cardEdge,
     backgroundColor: colors.surface,
   },
+  grows: { flexGrow: 1 },
   cell: {
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: 6,
     paddingVertical: 10,

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
-type Props = { eyebrow: string; title: string };
+type Props = { eyebrow: string; title: string; small?: boolean };
 
-export function Title({ eyebrow, title }: Props): ReactNode {
+export function Title({ eyebrow, title, small }: Props): ReactNode {
   return (
     <View style={styles.block}>
       <Text variant="label" color="accent">
         {eyebrow}
       </Text>
-      <Text variant="title" role="heading" aria-level={1}>
+      <Text variant={small ? 'subtitle' : 'title'} role="heading" aria-level={1}>
         {title}
       </Text>
     </View>

@@ -1,4 +1,10 @@
-import { Linking, type PressableProps, type TextProps, type ViewProps } from 'react-native';
+import {
+  Linking,
+  type PressableProps,
+  type TextProps,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 export function linkProps(url: string): TextProps {
   return { role: 'link', onPress: () => void Linking.openURL(url).catch(console.warn) };
@@ -16,3 +22,6 @@ export function inertProps(isInert: boolean): ViewProps {
 
 /** A group's own label is read only where the group is one element. */
 export const spokenAsOne: ViewProps = { accessible: true };
+
+/** For a screen behind the open one. Phones detach those themselves. */
+export const outOfSight: ViewStyle = {};

@@ -21,3 +21,6 @@ export function inertProps(isInert: boolean): object {
 }
 
 export const spokenAsOne = {};
+
+/** Out of the keyboard's reach and not painted, but with its layout kept for a quick return. */
+export const outOfSight = { contentVisibility: 'hidden' };

@@ -62,7 +62,7 @@ function MoreTab(): ReactNode {
 
 export function Navigators(): ReactNode {
   return (
-    <Tabs.Navigator tabBar={tabBar} screenOptions={NO_HEADER}>
+    <Tabs.Navigator backBehavior="history" tabBar={tabBar} screenOptions={NO_HEADER}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} layout={scoped} />
       <Tabs.Screen name="DiaryTab" component={DiaryTab} />
       <Tabs.Screen name="Timetable" component={TimetableScreen} layout={scoped} />

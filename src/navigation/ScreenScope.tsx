@@ -1,6 +1,8 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { outOfSight } from '@/components/ui/platform-props';
 import { StudentContext, useActiveStudent, useFamily } from '@/hooks/use-family';
 import { chooseStudent } from '@/src/state/preferences';
 import { checkStudent } from '@/src/state/sync';
@@ -45,7 +47,11 @@ export function ScreenScope({ children }: Props): ReactNode {
 
   return (
     <StudentContext value={student}>
-      <ThemeContext value={isFocused ? theme : lateTheme}>{children}</ThemeContext>
+      <ThemeContext value={isFocused ? theme : lateTheme}>
+        <View style={[styles.screen, !isFocused && outOfSight]}>{children}</View>
+      </ThemeContext>
     </StudentContext>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -5,7 +5,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import type { SignIn } from '@/src/types/profile';
 
 import { call } from './client';
-import { Failure } from './failure';
+import { Failure, failureCode } from './failure';
 import { randomId } from './random';
 import { serverAddress } from './server-address';
 
@@ -22,6 +22,9 @@ export async function prepareGoogleAttempt(): Promise<GoogleAttempt> {
   const challenge = base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
   return { state: randomId(), verifier, challenge };
 }
+
+const unfinished = (): Failure =>
+  new Failure('invalid', "Google sign-in didn't finish. Try again.");
 
 /** Resolves to null when the user closes the browser or declines. */
 export async function signInWithGoogle(attempt: GoogleAttempt): Promise<SignIn | null> {
@@ -42,14 +45,17 @@ export async function signInWithGoogle(attempt: GoogleAttempt): Promise<SignIn |
   const code = answer.get('code');
   if (answer.get('error') === 'access_denied') return null;
   if (answer.get('error') === 'google_not_configured') throw new Failure('google_not_configured');
-  if (answer.get('state') !== state || !code) {
-    throw new Failure('invalid', "Google sign-in didn't finish. Try again.");
-  }
+  if (answer.get('state') !== state || !code) throw unfinished();
 
-  const { idToken } = await call<{ idToken: string }>({
-    method: 'POST',
-    url: '/auth/google/exchange',
-    data: { code, state, verifier },
-  });
-  return call({ method: 'POST', url: '/auth/google', data: { idToken } });
+  try {
+    const { idToken } = await call<{ idToken: string }>({
+      method: 'POST',
+      url: '/auth/google/exchange',
+      data: { code, state, verifier },
+    });
+    return await call({ method: 'POST', url: '/auth/google', data: { idToken } });
+  } catch (error) {
+    // Here it means a stale code or token, and not a session that ended.
+    throw failureCode(error) === 'unauthenticated' ? unfinished() : error;
+  }
 }
