@@ -1,0 +1,23 @@
+import { test } from './support/test';
+import { tour, TOUR_SETTING } from './support/tour';
+import { LARGE_TEXT_PHONE, enlargeText } from './support/large-text';
+
+// `npm run screenshots` writes every screen to screenshots/<setting>/.
+const SETTINGS = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark' },
+  'large-text': LARGE_TEXT_PHONE,
+  tablet: { viewport: { width: 1024, height: 768 } },
+};
+
+for (const [setting, options] of Object.entries(SETTINGS)) {
+  test.describe(() => {
+    test.use({ ...TOUR_SETTING, ...options, reducedMotion: 'reduce' });
+    test(setting, async ({ app, office, page }) => {
+      if (setting === 'large-text') await enlargeText(page);
+      await tour(app, office, (name) =>
+        page.screenshot({ path: `screenshots/${setting}/${name}.png` }),
+      );
+    });
+  });
+}
