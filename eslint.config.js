@@ -25,7 +25,7 @@ const COLOUR =
 
 module.exports = defineConfig([
   expoConfig,
-  { ignores: ['dist', '.expo', 'test-results'] },
+  { ignores: ['**/dist', '.expo', 'test-results'] },
   { settings: { 'import/resolver': { typescript: true } } },
   {
     files: ['**/*.{ts,tsx,mts}'],
