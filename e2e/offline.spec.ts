@@ -18,6 +18,23 @@ test("30 days later and with no API, every child's whole year opens", async ({ a
   await expect(app.text('Talked during the test.')).toBeVisible();
 });
 
+test('the charts and the calendar open with no signal, though they were never opened before', async ({
+  app,
+  context,
+  page,
+}) => {
+  const parts = ['AttendanceCharts', 'MonthCalendar'].map((name) =>
+    page.waitForEvent('requestfinished', (request) => request.url().includes(name)),
+  );
+  await app.signIn('/diary');
+  await Promise.all([...parts, app.downloaded()]);
+  await context.setOffline(true);
+  await app.date.click();
+  await app.button('Tuesday 12 January 2027').click();
+  await app.tab('Attendance');
+  await expect(app.role('img', /^Attendance by month: November 2026 100.0%/)).toBeVisible();
+});
+
 test('with nothing cached, a failed read is an error with "Try again", never an empty diary', async ({
   app,
   office,

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 
 import { askToNotify } from '@/src/services/notifications';
 import { scheduleBackgroundPoll } from '@/src/state/background-poll';
-import { runClock } from '@/src/state/clock';
 import type { LinkedStudent } from '@/src/state/family';
 import { listenForNews, pushChannel } from '@/src/state/news';
 import { usePreferences } from '@/src/state/preferences';
@@ -28,13 +27,12 @@ function useSyncs(students: LinkedStudent[], isInForeground: boolean): boolean {
   });
 }
 
-/** Keeps a signed-in account current: the clock, the profile, every child's year, and the news. */
+/** Keeps a signed-in account current: the profile, every child's year, and the news. */
 export function useUpkeep(students: LinkedStudent[]): void {
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
   const hasDownloaded = useSyncs(students, isInForeground);
 
-  useEffect(() => (isInForeground ? runClock() : undefined), [isInForeground]);
   useEffect(scheduleBackgroundPoll, []);
 
   useEffect(() => {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { onDemand } from '@/components/layout/on-demand';
 import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { Row } from '@/components/ui/Row';
@@ -12,9 +11,8 @@ import { space } from '@/src/theme/spacing';
 import { themedStyles, useTheme } from '@/src/theme/theme';
 import type { AttendanceRecord } from '@/src/types/attendance';
 
+import { AttendanceCharts } from './charts';
 import { StandingTag, standingTone } from './StandingTag';
-
-const AttendanceCharts = onDemand('the charts', () => import('./AttendanceCharts'));
 
 type Props = { records: AttendanceRecord[] };
 

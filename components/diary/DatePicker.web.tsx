@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { onDemand } from '@/components/layout/on-demand';
 import { Sheet } from '@/components/ui/Sheet';
 
+import { MonthCalendar } from './calendar';
 import type { DatePickerProps } from './date-picker-props';
-
-const MonthCalendar = onDemand('the calendar', () => import('./MonthCalendar'));
 
 export function DatePicker(props: DatePickerProps): ReactNode {
   return (

@@ -4,18 +4,11 @@ import { create } from 'zustand';
 import { Pending } from '@/components/ui/Pending';
 import { Failure } from '@/src/services/failure';
 
-const loaders: (() => void)[] = [];
-
-/** Fetches the heavy parts while there is still a connection to fetch them over. */
-export function preloadOnDemandParts(): void {
-  loaders.forEach((load) => load());
-}
-
 /** A heavy component in a bundle of its own. Unlike `React.lazy`, a failed load can be tried again. */
 export function onDemand<Props extends object>(
   what: string,
   importPart: () => Promise<{ default: ComponentType<Props> }>,
-): ComponentType<Props> {
+): ComponentType<Props> & { preload: () => void } {
   const usePart = create<{ Part?: ComponentType<Props>; error?: Failure }>(() => ({}));
   const load = (): void => {
     if (usePart.getState().Part) return;
@@ -25,11 +18,11 @@ export function onDemand<Props extends object>(
       () => usePart.setState({ error: new Failure('unreachable') }),
     );
   };
-  loaders.push(load);
 
-  return function OnDemand(props: Props): ReactNode {
+  function OnDemand(props: Props): ReactNode {
     const { Part, error } = usePart();
     useEffect(load, []);
     return Part ? <Part {...props} /> : <Pending what={what} error={error} retry={load} />;
-  };
+  }
+  return Object.assign(OnDemand, { preload: load });
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import type { ColorRole } from '@/src/theme/colors';
-import { themedStyles } from '@/src/theme/theme';
+import { useInks } from '@/src/theme/inks';
 import { maxScaleOf, typography, type TextVariant } from '@/src/theme/typography';
 
 export type Props = TextProps & {
@@ -40,14 +40,6 @@ export function Text({
     />
   );
 }
-
-const useInks = themedStyles(
-  (colors) =>
-    Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])) as Record<
-      ColorRole,
-      TextStyle
-    >,
-);
 
 const styles = StyleSheet.create({
   text: { maxWidth: '100%', minWidth: 0 },

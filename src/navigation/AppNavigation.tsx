@@ -6,7 +6,6 @@ import {
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { NoticeBanner } from '@/components/layout/NoticeBanner';
-import { preloadOnDemandParts } from '@/components/layout/on-demand';
 import { SiblingSwitcher } from '@/components/students/SiblingSwitcher';
 import { closeSwitcher } from '@/src/state/switcher';
 import { useTheme, type Theme } from '@/src/theme/theme';
@@ -14,8 +13,9 @@ import { useTheme, type Theme } from '@/src/theme/theme';
 import { linking } from './links';
 import { Navigators } from './Navigators';
 import { NoticeTaps } from './NoticeTaps';
+import { preloadHeavyParts } from './preload';
 
-const PRELOAD_DELAY_MS = 1500;
+const PRELOAD_DELAY_MS = 500;
 // A fixed title keeps children's names out of the browser's history.
 const DOCUMENT_TITLE = { enabled: false };
 
@@ -39,7 +39,7 @@ export function AppNavigation(): ReactNode {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(preloadOnDemandParts, PRELOAD_DELAY_MS);
+    const timer = setTimeout(preloadHeavyParts, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -30,7 +30,8 @@ const scoped = ({ children }: { children: ReactElement }): ReactElement => (
 );
 const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
-const NO_HEADER = { headerShown: false } as const;
+// Without a `header` of its own, a navigator loads and builds its default one even when hidden.
+const NO_HEADER = { headerShown: false, header: () => null } as const;
 const STILL = { ...NO_HEADER, animation: 'none' } as const;
 
 function DiaryTab(): ReactNode {

@@ -16,6 +16,8 @@ import { ThemeProvider } from '@/src/theme/ThemeProvider';
 
 import { SessionGate } from './SessionGate';
 
+const preparing = Promise.all([loadFonts(), launch()]);
+
 function Ground(): ReactNode {
   return (
     <View style={useStyles().ground} onLayout={() => hide()}>
@@ -33,7 +35,7 @@ export function Root(): ReactNode {
   const mode = usePreferences((preferences) => preferences.theme);
 
   useEffect(() => {
-    void Promise.all([launch(), loadFonts()]).then(() => setIsReady(true));
+    void preparing.then(() => setIsReady(true));
   }, []);
 
   return (

@@ -7,7 +7,7 @@ import { StudentContext, useActiveStudent, useFamily } from '@/hooks/use-family'
 import { chooseStudent } from '@/src/state/preferences';
 import { checkStudent } from '@/src/state/sync';
 import { showToast } from '@/src/state/toasts';
-import { ThemeContext, useTheme } from '@/src/theme/theme';
+import { ScreenThemeContext, useTheme } from '@/src/theme/theme';
 import type { LinkParams } from '@/src/types/navigation';
 
 // Long enough for the screen to have painted first.
@@ -47,9 +47,9 @@ export function ScreenScope({ children }: Props): ReactNode {
 
   return (
     <StudentContext value={student}>
-      <ThemeContext value={isFocused ? theme : lateTheme}>
+      <ScreenThemeContext value={isFocused ? theme : lateTheme}>
         <View style={[styles.screen, !isFocused && outOfSight]}>{children}</View>
-      </ThemeContext>
+      </ScreenThemeContext>
     </StudentContext>
   );
 }

@@ -1,11 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 
 import { InactiveSchoolScreen } from '@/app/inactive-school';
 import { LoadingProfileScreen } from '@/app/loading-profile';
 import { NotLinkedScreen } from '@/app/not-linked';
 import { SignInScreen } from '@/app/sign-in';
 import { FamilyContext } from '@/hooks/use-family';
+import { useIsInForeground } from '@/hooks/use-foreground';
+import { useHasSettled } from '@/hooks/use-has-settled';
 import { useUpkeep } from '@/hooks/use-upkeep';
+import { runClock } from '@/src/state/clock';
 import { useAccess, useSession, type Family } from '@/src/state/family';
 
 import { AppNavigation } from './AppNavigation';
@@ -13,8 +16,15 @@ import { forgetLaunchLink } from './launch-link';
 
 type Props = { family: Family };
 
-function SignedIn({ family }: Props): ReactNode {
+function Upkeep({ family }: Props): null {
   useUpkeep(family.students);
+  return null;
+}
+
+function SignedIn({ family }: Props): ReactNode {
+  const hasSettled = useHasSettled();
+  const isInForeground = useIsInForeground();
+  useLayoutEffect(() => (isInForeground ? runClock() : undefined), [isInForeground]);
   useEffect(
     () => () => {
       if (!useAccess.getState().token) forgetLaunchLink();
@@ -24,6 +34,7 @@ function SignedIn({ family }: Props): ReactNode {
   return (
     <FamilyContext value={family}>
       {family.students.length > 0 ? <AppNavigation /> : <NotLinkedScreen />}
+      {hasSettled && <Upkeep family={family} />}
     </FamilyContext>
   );
 }

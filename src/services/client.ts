@@ -1,4 +1,4 @@
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
 import type { ErrorBody } from '@/src/types/common';
 
@@ -12,7 +12,8 @@ type SessionHooks = {
   onFailure: (failure: Failure, studentId?: string) => void;
 };
 
-export const client = create({ baseURL: serverAddress, timeout: READ_TIMEOUT_MS });
+// Made at the first call, so that launch does not load axios before it has drawn the cache.
+let client: AxiosInstance | undefined;
 let session: SessionHooks | undefined;
 
 export function connectClient(hooks: SessionHooks): void {
@@ -33,6 +34,7 @@ export async function call<Answer>(
   studentId?: string,
 ): Promise<Answer> {
   const token = session?.token();
+  client ??= create({ baseURL: serverAddress, timeout: READ_TIMEOUT_MS });
   try {
     const { data } = await client.request<Answer>({
       ...config,

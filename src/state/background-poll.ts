@@ -8,14 +8,14 @@ import { takeEvents } from '@/src/services/push-channel';
 import type { SchoolEvent } from '@/src/types/events';
 
 import { useAccess } from './family';
-import { launch } from './launch';
+import { finishLaunch } from './launch';
 import { eventCursor, isWorthTelling, refreshFor, studentOf } from './news';
 
 const TASK_NAME = 'school-news';
 const ANDROID_SHORTEST_MINUTES = 15;
 
 async function pollOnce(): Promise<void> {
-  await launch();
+  await finishLaunch();
   if (AppState.currentState === 'active' || !useAccess.getState().token) return;
 
   const events: SchoolEvent[] = [];

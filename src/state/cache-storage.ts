@@ -19,23 +19,37 @@ function passes(key: StudentKey | undefined, test: ScopeTest): boolean {
   return key !== undefined && test({ account: key[0], id: key[1] });
 }
 
-/** Fills the query cache from storage, and drops what is damaged or not this family's. */
-export async function restoreCache(isLinked: ScopeTest): Promise<void> {
-  const storageKeys = (await AsyncStorage.getAllKeys()).filter((k) => k.startsWith(CACHE_PREFIX));
-  const unwanted = new Set(storageKeys);
+// What was just read must not be written straight back.
+let isRestoring = false;
+
+/** False if the stored value is damaged. */
+async function restore(key: StudentKey, isWanted: ScopeTest): Promise<boolean> {
+  const isNeeded = (): boolean => passes(key, isWanted) && !queryClient.getQueryData(key);
+  if (!isNeeded()) return true;
+  // Read singly: on Android one oversized value would fail a whole batch.
+  const json = await AsyncStorage.getItem(toStorageKey(key)).catch(() => null);
+  // A fresh answer, or a sign-out, may have come meanwhile.
+  if (!isNeeded()) return true;
+  const value = fromStorageValue(key[2], json);
+  if (!value) return false;
+  isRestoring = true;
+  queryClient.setQueryData(key, value.data, { updatedAt: value.savedAt });
+  isRestoring = false;
+  return true;
+}
+
+/** Fills the query cache from storage for some students, and drops what is damaged. */
+export async function restoreCache(isWanted: ScopeTest): Promise<void> {
+  const damaged = new Set<string>();
+  const storageKeys = await AsyncStorage.getAllKeys();
   await Promise.all(
     storageKeys.map(async (storageKey) => {
+      if (!storageKey.startsWith(CACHE_PREFIX)) return;
       const key = fromStorageKey(storageKey);
-      if (!key || !passes(key, isLinked)) return;
-      // Read singly: on Android one oversized value would fail a whole batch.
-      const json = await AsyncStorage.getItem(storageKey).catch(() => null);
-      const value = fromStorageValue(key[2], json);
-      if (!value) return;
-      queryClient.setQueryData(key, value.data, { updatedAt: value.savedAt });
-      unwanted.delete(storageKey);
+      if (!key || !(await restore(key, isWanted))) damaged.add(storageKey);
     }),
   );
-  if (unwanted.size > 0) await removeKeys((storageKey) => unwanted.has(storageKey));
+  if (damaged.size > 0) await removeKeys((storageKey) => damaged.has(storageKey));
 }
 
 async function store(key: StudentKey, value: CachedValue): Promise<void> {
@@ -50,7 +64,7 @@ async function store(key: StudentKey, value: CachedValue): Promise<void> {
 /** From now on, stores each answer as it arrives, under its own key. */
 export function persistCache(isLinked: ScopeTest): void {
   queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (isRestoring || event.type !== 'updated' || event.action.type !== 'success') return;
     const { queryKey, state } = event.query;
     if (!isStudentKey(queryKey) || !passes(queryKey, isLinked)) return;
     store(queryKey, { savedAt: state.dataUpdatedAt, data: state.data }).catch(console.warn);

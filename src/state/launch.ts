@@ -1,13 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 
+import { activeAmong } from '@/src/domain/siblings';
 import { connectClient } from '@/src/services/client';
 import { watchConnection } from '@/src/services/connectivity';
 import { randomId } from '@/src/services/random';
 import { eraseToken, readToken } from '@/src/services/token-store';
 
-import { persistCache, restoreCache } from './cache-storage';
+import { eraseStoredCache, persistCache, restoreCache } from './cache-storage';
 import { useDrafts } from './drafts';
-import { isLinked, NO_SESSION, useAccess, useSession } from './family';
+import { isLinked, linkedStudents, NO_SESSION, useAccess, useSession } from './family';
 import { useMarks } from './marks';
 import { usePreferences } from './preferences';
 import { useUnsentReads } from './remark-reads';
@@ -22,9 +23,13 @@ async function restoreSession(): Promise<void> {
   }
   const token = await readToken().catch(() => null);
   // Also finishes a sign-out that was cut short.
-  if (!token && useSession.getState().family) useSession.setState(NO_SESSION);
+  if (!token) {
+    if (useSession.getState().family) useSession.setState(NO_SESSION);
+    await eraseStoredCache(() => true);
+  }
   useAccess.setState({ token });
-  await restoreCache(isLinked);
+  const active = activeAmong(linkedStudents(), usePreferences.getState().activeStudentId);
+  await restoreCache((scope) => isLinked(scope) && scope.id === active?.id);
 }
 
 async function restore(): Promise<void> {
@@ -40,7 +45,15 @@ async function restore(): Promise<void> {
 
 let launching: Promise<void> | undefined;
 
-/** Reads all that the phone holds, once. Never touches the network. */
+/** Reads what the first screen needs from the phone, once. Never touches the network. */
 export function launch(): Promise<void> {
   return (launching ??= restore());
+}
+
+/** Reads the other children's years, and drops anyone else's. Syncs wait for this. */
+export async function finishLaunch(): Promise<void> {
+  await launch();
+  await Promise.all([restoreCache(isLinked), eraseStoredCache((scope) => !isLinked(scope))]).catch(
+    console.warn,
+  );
 }

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 
 import { fontFiles, type FontName } from './font-files';
@@ -9,5 +8,5 @@ export function fontFamily(name: FontName): string {
 
 /** The files are in the app, so the splash can wait for them. Without them the system font shows. */
 export async function loadFonts(): Promise<void> {
-  await loadAsync({ ...fontFiles, ...Ionicons.font }).catch(console.warn);
+  await loadAsync(fontFiles).catch(console.warn);
 }

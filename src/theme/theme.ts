@@ -12,9 +12,11 @@ export const themes: Record<Scheme, Theme> = {
 };
 
 export const ThemeContext = createContext(themes.light);
+/** A screen's own copy. With one shared context, a change would visit hidden screens at once too. */
+export const ScreenThemeContext = createContext<Theme | null>(null);
 
 export function useTheme(): Theme {
-  return use(ThemeContext);
+  return use(ScreenThemeContext) ?? use(ThemeContext);
 }
 
 /** Makes a hook that gives a component its styles. Each theme's sheet is built once, on first use. */

@@ -1,0 +1,3 @@
+import { onDemand } from '@/components/layout/on-demand';
+
+export const MonthCalendar = onDemand('the calendar', () => import('./MonthCalendar'));

@@ -1,0 +1,13 @@
+import type { TextStyle } from 'react-native';
+
+import type { ColorRole } from './colors';
+import { themedStyles } from './theme';
+
+/** A text style for each colour. */
+export const useInks = themedStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])) as Record<
+      ColorRole,
+      TextStyle
+    >,
+);
