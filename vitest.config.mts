@@ -6,7 +6,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    include: ['server/**/*.test.ts', 'src/{domain,theme}/**/*.test.ts'],
+    include: ['server/**/*.test.ts', 'src/**/*.test.ts'],
+    exclude: ['**/*.phone.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

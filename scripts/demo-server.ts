@@ -4,7 +4,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-export type DemoServer = { url: string; stop: () => Promise<void> };
+/** `greeting` is what it printed: its address and accounts. */
+export type DemoServer = { url: string; greeting: string; stop: () => Promise<void> };
 
 type Options = { records?: object[]; now?: string; args?: string[] };
 
@@ -33,11 +34,8 @@ export async function startDemoServer({
   const exited = once(server, 'exit');
   const kill = (): void => void server.kill();
   process.once('exit', kill);
-  const url = await new Promise<string>((resolve, reject) => {
-    server.stdout.on('data', (output: Buffer) => {
-      const address = /is at (http\S+)/.exec(String(output))?.[1];
-      if (address) resolve(address);
-    });
+  const greeting = await new Promise<string>((resolve, reject) => {
+    server.stdout.on('data', (output: Buffer) => resolve(String(output)));
     void exited.then(() => reject(new Error('The demo server did not start.')));
   }).finally(() => rm(folder, { recursive: true }));
 
@@ -46,5 +44,5 @@ export async function startDemoServer({
     kill();
     await exited;
   };
-  return { url, stop };
+  return { url: /http\S+/.exec(greeting)?.[0] ?? '', greeting, stop };
 }

@@ -2,7 +2,9 @@ import { monthsApart } from '@/src/domain/calendar';
 import { schoolTime } from '@/src/domain/clock';
 import type { Expendable } from '@/src/services/storage';
 import { monthOfResource } from '@/src/services/student-api';
+import type { DiaryEntries } from '@/src/types/diary';
 
+import { packEntries, unpackEntries, type PackedEntries } from './packed-entries';
 import { isStudentKey, type StudentKey } from './scope';
 
 // How cached answers lie in storage. A new format takes a new number, and the old is fetched again.
@@ -14,9 +16,9 @@ export const CHECKED_AT = 'checked-at';
 
 export type CachedValue = { savedAt: number; data: unknown };
 
-function parsed(json: string | null): unknown {
+function unlessDamaged<Value>(read: () => Value): Value | undefined {
   try {
-    return JSON.parse(json ?? '');
+    return read();
   } catch {
     return undefined;
   }
@@ -28,7 +30,7 @@ export function toStorageKey(key: StudentKey): string {
 
 export function fromStorageKey(storageKey: string): StudentKey | undefined {
   if (!storageKey.startsWith(FORMAT_PREFIX)) return undefined;
-  const key = parsed(storageKey.slice(FORMAT_PREFIX.length));
+  const key: unknown = unlessDamaged(() => JSON.parse(storageKey.slice(FORMAT_PREFIX.length)));
   return isStudentKey(key) ? key : undefined;
 }
 
@@ -52,10 +54,24 @@ function isIntact(name: string, data: unknown): boolean {
   });
 }
 
+export function toStorageValue(name: string, { savedAt, data }: CachedValue): string {
+  if (!monthOfResource(name)) return JSON.stringify({ savedAt, data });
+  const { entries, version } = data as DiaryEntries;
+  return JSON.stringify({ savedAt, data: { version, entries: packEntries(entries) } });
+}
+
 /** Undefined for a damaged value. */
 export function fromStorageValue(name: string, json: string | null): CachedValue | undefined {
-  const value = parsed(json) as CachedValue | null | undefined;
-  return typeof value?.savedAt === 'number' && isIntact(name, value.data) ? value : undefined;
+  return unlessDamaged(() => {
+    const { savedAt, data } = JSON.parse(json ?? '') as {
+      savedAt: unknown;
+      data: { entries: PackedEntries };
+    };
+    const whole = monthOfResource(name) ? { ...data, entries: unpackEntries(data.entries) } : data;
+    return typeof savedAt === 'number' && isIntact(name, whole)
+      ? { savedAt, data: whole }
+      : undefined;
+  });
 }
 
 /** Months from today; -1 for anything that is not a diary month. */

@@ -8,6 +8,7 @@ import {
   fromStorageValue,
   monthsFartherThan,
   toStorageKey,
+  toStorageValue,
   type CachedValue,
 } from './cache-format';
 import { queryClient } from './query-client';
@@ -54,7 +55,7 @@ export async function restoreCache(isWanted: ScopeTest): Promise<void> {
 
 async function store(key: StudentKey, value: CachedValue): Promise<void> {
   const storageKey = toStorageKey(key);
-  const json = JSON.stringify(value);
+  const json = toStorageValue(key[2], value);
   const write = (): Promise<void> => AsyncStorage.setItem(storageKey, json);
   if (await writeMakingRoom(write, monthsFartherThan(storageKey))) return;
   // The older copy would pass for current on the next launch.

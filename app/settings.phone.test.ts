@@ -1,0 +1,54 @@
+import { phoneForEachTest } from '@/src/testing/phone';
+
+const phone = phoneForEachTest();
+
+async function chooseTheme(name) {
+  await phone.signIn();
+  await phone.openSettings();
+  await phone.press('radio', name);
+}
+
+test("a saved Dark reaches the system's bars and dialogs before the splash goes", async () => {
+  await chooseTheme('Dark');
+  await phone.quit();
+  phone.device.log = [];
+  await phone.start();
+  await phone.screen.findByText('Asha Rao');
+  phone.fire(phone.screen.root, 'layout');
+  expect(phone.device.log).toEqual([
+    'appearance dark',
+    'status bar light',
+    'window #061321',
+    'splash hidden',
+  ]);
+});
+
+test('System hands the choice back to the phone', async () => {
+  await chooseTheme('Dark');
+  await phone.press('radio', 'System');
+  expect(phone.device.log.slice(-3)).toEqual([
+    'appearance unspecified',
+    'status bar dark',
+    'window #FBF7EB',
+  ]);
+});
+
+test('the keyboard follows the theme, and the form with its button ends above it', async () => {
+  await chooseTheme('Dark');
+  await phone.press('button', 'Back');
+  await phone.press('button', 'Request Remark');
+  expect((await phone.screen.findByLabelText('Message')).props.keyboardAppearance).toBe('dark');
+
+  const space = phone.screen.UNSAFE_getByType(phone.native.KeyboardAvoidingView);
+  const frame = space.children[0];
+  phone.fire(frame, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 320, height: 580 } },
+  });
+  const event = phone.native.Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  phone.native.DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 340, height: 300 } });
+  await phone.until(() =>
+    expect(phone.native.StyleSheet.flatten(frame.props.style).paddingBottom).toBe(240),
+  );
+  expect(phone.library.within(space).getByRole('button', { name: 'Submit' })).toBeTruthy();
+});
