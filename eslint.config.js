@@ -28,7 +28,7 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '.expo', 'test-results'] },
   { settings: { 'import/resolver': { typescript: true } } },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -21,6 +21,7 @@ test("a saved Dark reaches the system's bars and dialogs before the splash goes"
     'window #061321',
     'splash hidden',
   ]);
+  expect(phone.device.navigationButtons).toBe(phone.native.Platform.select({ android: 'light' }));
 });
 
 test('System hands the choice back to the phone', async () => {

@@ -142,7 +142,7 @@ test('acceptance 11: Week shows days by periods with the current slot highlighte
     'Sat 16No school',
   ]);
   await expect(app.role('rowheader')).toContainText(['P1', 'P2', 'P3', 'P4', 'P5', 'P6']);
-  const current = app.role('cell', /Now/);
+  const current = app.role('cell', /, now$/);
   await expect(current).toHaveText('ScienceNow');
   await expect(current).toHaveCSS('background-color', 'rgb(6, 27, 51)');
 });

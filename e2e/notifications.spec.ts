@@ -68,6 +68,7 @@ test('a toggle that is off and a folded subject are silent, but the data still r
   await app.button('Not my lesson: Latin').click();
   await app.more('Settings');
   await app.role('switch', 'New remarks').click();
+  await expect(app.role('alert')).toHaveCount(0);
   await app.tab('Dashboard');
 
   await office.load({

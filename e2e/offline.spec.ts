@@ -123,7 +123,9 @@ test('damaged entries are dropped and fetched again, and a day without its month
   await expect(app.text('No entry yet')).toHaveCount(0);
 
   await app.restoreApi();
-  await page.evaluate(() => localStorage.setItem('session', '{{{'));
+  await page.evaluate(() =>
+    ['session', 'preferences'].forEach((key) => localStorage.setItem(key, '{{{')),
+  );
   await page.reload();
   await expect(app.text('Linear equations')).toBeVisible();
   await app.tab('Attendance');

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useStudent } from '@/hooks/use-family';
 import { foldSubject, unfoldSubjects } from '@/src/state/marks';
+import { showToast } from '@/src/state/toasts';
 import { space } from '@/src/theme/spacing';
 
 type Props = { subjects: string[] };
@@ -17,17 +18,22 @@ export function NotMyLesson({ subjects }: Props): ReactNode {
   const [only] = subjects;
   if (!only) return null;
 
+  const fold = (subject: string): void => {
+    foldSubject(student, subject);
+    // It reaches the subject's other groups and days too, which this page does not show.
+    showToast(`All parallel ${subject} lessons are folded away for ${student.shortName}.`);
+  };
   const hasSeveral = subjects.length > 1;
   return (
     <>
       <Button
-        kind="plain"
+        kind="quiet"
         small
         icon="eye-off-outline"
         label="Not my lesson"
         aria-label={`Not my lesson: ${hasSeveral ? 'choose a subject' : only}`}
         aria-expanded={hasSeveral ? isChoosing : undefined}
-        onPress={() => (hasSeveral ? setIsChoosing(!isChoosing) : foldSubject(student, only))}
+        onPress={() => (hasSeveral ? setIsChoosing(!isChoosing) : fold(only))}
         style={styles.button}
       />
       {hasSeveral && isChoosing && (
@@ -39,7 +45,7 @@ export function NotMyLesson({ subjects }: Props): ReactNode {
               small
               label={subject}
               aria-label={`Not my lesson: ${subject}`}
-              onPress={() => foldSubject(student, subject)}
+              onPress={() => fold(subject)}
             />
           ))}
         </Row>

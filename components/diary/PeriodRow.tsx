@@ -19,6 +19,8 @@ export function PeriodRow({ period, bell, unwrittenLabel }: Props): ReactNode {
   const target = use(EntryTargetContext);
   // A search result still shows when its subject is folded away.
   const sought = foldedLessons.find(({ entries }) => entries.some(({ id }) => id === target?.id));
+  // Ten teachers on lunch duty are parallel too, but there is nothing to choose between.
+  const hasChoice = subjectsOf([...period.taken, ...folded]).length > 1;
   const foldable = (slots: Slot[]): string[] =>
     subjectsOf(slots.filter((slot) => canFold(slot, period)));
 
@@ -31,7 +33,7 @@ export function PeriodRow({ period, bell, unwrittenLabel }: Props): ReactNode {
           period={period}
           bell={index === 0 ? bell : undefined}
         >
-          {period.isChoice && lesson.slot && <NotMyLesson subjects={foldable([lesson.slot])} />}
+          {period.isParallel && lesson.slot && <NotMyLesson subjects={foldable([lesson.slot])} />}
         </LessonView>
       ))}
       {unwritten.length > 0 && (
@@ -43,7 +45,7 @@ export function PeriodRow({ period, bell, unwrittenLabel }: Props): ReactNode {
             bell={written.length === 0 ? bell : undefined}
           />
           <Text color="muted">{unwrittenLabel}</Text>
-          {period.isChoice && <NotMyLesson subjects={foldable(unwritten)} />}
+          {hasChoice && <NotMyLesson subjects={foldable(unwritten)} />}
         </View>
       )}
       {sought && <LessonView lesson={sought} period={period} />}

@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
+import { useReveal } from '@/hooks/use-reveal';
 import { column, GUTTER, space } from '@/src/theme/spacing';
 
 import { bodyStyles } from './Body';
@@ -9,13 +10,15 @@ type Props = { footer: ReactNode; children: ReactNode };
 
 /** Scrolling fields over a button that stays in view. Put it in a `KeyboardSpace`. */
 export function FormBody({ footer, children }: Props): ReactNode {
-  const scroller = useRef<ScrollView>(null);
+  const { scroller, reveal } = useReveal();
 
-  // The text fields come last in every form, so the end is where the typing is.
+  // The keyboard leaves little room, so the field being typed in goes to the top of it.
   useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => scroller.current?.scrollToEnd());
+    const shown = Keyboard.addListener('keyboardDidShow', () =>
+      reveal(TextInput.State.currentlyFocusedInput()),
+    );
     return () => shown.remove();
-  }, []);
+  }, [reveal]);
 
   return (
     <>

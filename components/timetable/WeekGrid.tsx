@@ -2,11 +2,19 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Animated, View, type ScrollView } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { spokenAsOne } from '@/components/ui/platform-props';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/use-school-time';
 import { weekdayOf } from '@/src/domain/calendar';
-import { dayOfMonth, shortWeekday } from '@/src/domain/date-labels';
-import { bellStates, subjectsOf, type Period, type Schedule } from '@/src/domain/timetable';
+import { dayOfMonth, longDate, shortWeekday } from '@/src/domain/date-labels';
+import { joined } from '@/src/domain/text';
+import {
+  bellStates,
+  spokenPeriod,
+  subjectsOf,
+  type Period,
+  type Schedule,
+} from '@/src/domain/timetable';
 import { weekGrid, type GridDay } from '@/src/domain/week-grid';
 import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/theme';
@@ -20,7 +28,7 @@ const CELL_INSET = 13;
 function columnWidth({ periods, closedFor = '' }: GridDay): number {
   const text = [closedFor, ...periods.flatMap(({ taken }) => subjectsOf(taken))].join(', ');
   const letters = Math.max(...text.split(' ').map((word) => word.length));
-  return Math.min(Math.max(letters, 7), 18) * LETTER_WIDTH + CELL_INSET;
+  return Math.min(Math.max(letters, 8), 18) * LETTER_WIDTH + CELL_INSET;
 }
 
 type CellProps = { day: GridDay; row: Period; isNow: boolean; width: number };
@@ -28,10 +36,16 @@ type CellProps = { day: GridDay; row: Period; isNow: boolean; width: number };
 function Cell({ day, row, isNow, width }: CellProps): ReactNode {
   const styles = useStyles();
   const period = day.periods.find((own) => own.period === row.period);
+  const subjects = period && subjectsOf(period.taken).join(', ');
+  // Phones do not read a table's headers with its cells.
+  const spoken =
+    period &&
+    joined([longDate(day.date), spokenPeriod(period, subjects ?? ''), isNow && 'now'], ', ');
   const ink = isNow ? 'onSelected' : 'text';
   return (
     <View
       role="cell"
+      aria-label={spoken}
       aria-current={isNow && 'time'}
       style={[
         styles.cell,
@@ -39,10 +53,11 @@ function Cell({ day, row, isNow, width }: CellProps): ReactNode {
         day.closedFor !== undefined && styles.closed,
         isNow && styles.now,
       ]}
+      {...(period && spokenAsOne)}
     >
       {period && (
         <Text variant="captionStrong" color={ink}>
-          {subjectsOf(period.taken).join(', ')}
+          {subjects}
         </Text>
       )}
       {period && period.startTime !== row.startTime && (

@@ -14,6 +14,7 @@ const INKS = {
   secondary: 'text',
   danger: 'bad',
   plain: 'accent',
+  quiet: 'muted',
 } satisfies Record<string, ColorRole>;
 
 type Props = Omit<TouchableProps, 'children'> & {
@@ -54,6 +55,8 @@ export function Button({
   );
 }
 
+const BARE = { paddingHorizontal: 0, borderRadius: space.sm };
+
 const useStyles = themedStyles((colors) => ({
   button: { ...row, justifyContent: 'center', gap: 6, paddingVertical: space.xs, maxWidth: '100%' },
   large: { minHeight: 52, borderRadius: radius.control, paddingHorizontal: space.lg },
@@ -62,5 +65,6 @@ const useStyles = themedStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.cardEdge, backgroundColor: colors.surface },
   danger: { backgroundColor: colors.badTint },
-  plain: { paddingHorizontal: 0, borderRadius: space.sm },
+  plain: BARE,
+  quiet: BARE,
 }));

@@ -20,7 +20,7 @@ export function hasHomework(entry: Entry): entry is Homework {
   return Boolean(entry.homework?.trim());
 }
 
-export function tickFor({ homework, homeworkDue }: Homework): string {
+function tickFor({ homework, homeworkDue }: Homework): string {
   return fingerprint(`${homeworkDue ?? ''}\n${homework}`);
 }
 

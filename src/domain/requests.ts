@@ -1,7 +1,7 @@
 import type { NewRequest, RemarkRequest } from '@/src/types/requests';
 
 export const SUBJECT_MAX = 80;
-export const MESSAGE_MIN = 10;
+const MESSAGE_MIN = 10;
 export const MESSAGE_MAX = 1000;
 
 export type RequestProblems = Partial<Record<'teacherId' | 'subject' | 'message', string>>;

@@ -66,19 +66,22 @@ test('the day ahead becomes the next school day at the last bell', () => {
   expect(upcomingSchoolDay(diary(), { date: '2027-01-08', time: '09:45' })).toBe(MONDAY);
 });
 
-test('a folded subject goes only where it is a guess among parallel subjects', () => {
+test('a folded subject goes only where it is a guess among parallel slots', () => {
   const slots = [
     slot('alone', 1, 1, 'Latin'),
     slot('assigned', 1, 2, 'Latin', { assigned: true }),
     slot('study', 1, 2, 'Study'),
     slot('guess', 1, 3, 'Latin'),
     slot('choir', 1, 3, 'Choir'),
+    slot('upper', 1, 4, 'Choir'),
+    slot('lower', 1, 4, 'Choir'),
   ];
   const schedule = diary({ slots, foldedSubjects: ['Latin', 'Choir'].map(fingerprint) });
   expect(periodsOn(schedule, MONDAY).map(({ folded }) => folded.map(({ id }) => id))).toEqual([
     [],
     [],
     ['guess', 'choir'],
+    ['upper', 'lower'],
   ]);
   expect(lastBell(schedule, MONDAY)).toBe('09:45');
 });

@@ -21,8 +21,8 @@ export type Period = {
   endTime: BellTime;
   taken: Slot[];
   folded: Slot[];
-  /** Different subjects run side by side, so the student cannot be in them all. */
-  isChoice: boolean;
+  /** Slots run side by side, so the student cannot be in them all. */
+  isParallel: boolean;
 };
 
 export type BellState = 'now' | 'next';
@@ -48,14 +48,14 @@ export function subjectsOf(slots: Slot[]): string[] {
 }
 
 /** Only a guess can be wrong: a slot that the school assigned to the student always stays. */
-export function canFold(slot: Slot, { isChoice }: Pick<Period, 'isChoice'>): boolean {
-  return isChoice && !slot.assigned;
+export function canFold(slot: Slot, { isParallel }: Pick<Period, 'isParallel'>): boolean {
+  return isParallel && !slot.assigned;
 }
 
 function toPeriod(period: number, slots: Slot[], foldedSubjects: string[]): Period {
-  const isChoice = subjectsOf(slots).length > 1;
+  const isParallel = slots.length > 1;
   const folded = slots.filter(
-    (slot) => canFold(slot, { isChoice }) && foldedSubjects.includes(fingerprint(slot.subject)),
+    (slot) => canFold(slot, { isParallel }) && foldedSubjects.includes(fingerprint(slot.subject)),
   );
   const taken = slots.filter((slot) => !folded.includes(slot));
   const timed = taken.length > 0 ? taken : folded;
@@ -65,7 +65,7 @@ function toPeriod(period: number, slots: Slot[], foldedSubjects: string[]): Peri
     endTime: timed.map((slot) => slot.endTime).reduce((a, b) => (b > a ? b : a)),
     taken,
     folded,
-    isChoice,
+    isParallel,
   };
 }
 

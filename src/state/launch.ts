@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { activeAmong } from '@/src/domain/siblings';
@@ -18,10 +19,10 @@ import { followCache } from './years';
 async function restoreSession(): Promise<void> {
   if (!usePreferences.getState().installationId) {
     // On iOS the keychain outlives an uninstall, and the phone may have changed hands.
-    await eraseToken();
+    if ((await AsyncStorage.getAllKeys()).length === 0) await eraseToken();
     usePreferences.setState({ installationId: randomId() });
   }
-  const token = await readToken().catch(() => null);
+  const token = await readToken();
   // Also finishes a sign-out that was cut short.
   if (!token) {
     if (useSession.getState().family) useSession.setState(NO_SESSION);

@@ -21,6 +21,8 @@ const SESSION_ENDERS: FailureCode[] = ['unauthenticated', 'account_disabled', 's
 
 export async function startSession({ accessToken, profile }: SignIn): Promise<void> {
   await keep('token', () => saveToken(accessToken));
+  // An earlier session's profile is still here if its token could not be read at launch.
+  useSession.setState(NO_SESSION);
   acceptProfile(profile);
   useAccess.setState({ token: accessToken, endedBy: null });
 }

@@ -6,6 +6,7 @@ export function newDevice() {
     keychain: new Map(),
     keychainOptions: undefined,
     log: [],
+    navigationButtons: undefined,
     netInfo: { config: undefined, listeners: new Set() },
     permission: 'undetermined',
     answerToPermission: 'granted',

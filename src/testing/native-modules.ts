@@ -102,6 +102,9 @@ jest.mock('expo-splash-screen', () => ({
 jest.mock('expo-status-bar', () => ({
   setStatusBarStyle: (style) => globalThis.device.log.push(`status bar ${style}`),
 }));
+jest.mock('expo-navigation-bar', () => ({
+  NavigationBar: { setStyle: (style) => (globalThis.device.navigationButtons = style) },
+}));
 jest.mock('expo-system-ui', () => ({
   setBackgroundColorAsync: async (color) => globalThis.device.log.push(`window ${color}`),
 }));

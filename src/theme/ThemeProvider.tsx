@@ -8,7 +8,7 @@ type Props = { mode: ThemeMode; children: ReactNode };
 
 export function ThemeProvider({ mode, children }: Props): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = themes[mode === 'system' ? systemScheme : mode];
+  const theme = themes[mode === 'light' || mode === 'dark' ? mode : systemScheme];
   useLayoutEffect(() => themeSystemChrome(mode, theme), [mode, theme]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
