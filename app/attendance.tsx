@@ -31,7 +31,7 @@ export function AttendanceScreen(): ReactNode {
       {data ? (
         <ListBody
           data={records.filter((record) => !status || record.status === status).reverse()}
-          keyExtractor={(_, index) => String(index)}
+          keyExtractor={({ date }) => date}
           renderItem={({ item }) => <AttendanceRow record={item} />}
           header={
             <View style={styles.header}>

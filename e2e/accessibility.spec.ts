@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { enlargeText, LARGE_TEXT_PHONE } from './support/large-text';
 import { expect, test } from './support/test';

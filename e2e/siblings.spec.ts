@@ -1,9 +1,13 @@
 import { links, mapleSchool } from './support/school';
 import { expect, test } from './support/test';
 
-test('the sheet closes by Escape, the scrim, a drag and its button', async ({ app, page }) => {
+test('the sheet closes by Escape, the scrim, a drag, its button and Back', async ({
+  app,
+  page,
+}) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.signIn();
+  await app.tab('Timetable');
   const closers = [
     () => page.keyboard.press('Escape'),
     () => page.touchscreen.tap(195, 100),
@@ -12,6 +16,7 @@ test('the sheet closes by Escape, the scrim, a drag and its button', async ({ ap
       const { y } = await app.role('heading', 'Switch student').boundingBox();
       await app.drag([195, y], [195, y + 200]);
     },
+    () => page.goBack(),
   ];
   for (const close of closers) {
     const sheet = await app.openSwitcher();

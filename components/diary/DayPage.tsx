@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DueThisDay } from '@/components/homework/DueThisDay';
@@ -21,7 +21,8 @@ import { ShareDayButton } from './ShareDayButton';
 
 type Props = { date: SchoolDate; entryId?: string; onTurn: (date: SchoolDate) => void };
 
-export function DayPage({ date, entryId, onTurn }: Props): ReactNode {
+// A turn hands the pager new elements for pages that have not changed.
+export const DayPage = memo(function DayPage({ date, entryId, onTurn }: Props): ReactNode {
   const student = useStudent();
   const today = useToday();
   const diary = useDiary(student);
@@ -51,6 +52,6 @@ export function DayPage({ date, entryId, onTurn }: Props): ReactNode {
       )}
     </Body>
   );
-}
+});
 
 const styles = StyleSheet.create({ clearOfTodayButton: { paddingBottom: 72 } });

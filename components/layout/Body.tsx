@@ -61,7 +61,7 @@ export function ListBody<Item>({ header, empty, firstRows, ...list }: ListProps<
       }
       initialNumToRender={firstRows}
       maxToRenderPerBatch={firstRows}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={bodyStyles.content}

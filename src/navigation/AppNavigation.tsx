@@ -7,7 +7,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { NoticeBanner } from '@/components/layout/NoticeBanner';
 import { SiblingSwitcher } from '@/components/students/SiblingSwitcher';
-import { closeSwitcher } from '@/src/state/switcher';
 import { useTheme, type Theme } from '@/src/theme/theme';
 
 import { linking } from './links';
@@ -49,7 +48,6 @@ export function AppNavigation(): ReactNode {
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setIsReady(true)}
-      onStateChange={closeSwitcher}
     >
       <Navigators />
       <SiblingSwitcher />

@@ -19,6 +19,7 @@ import { TabBar } from '@/components/layout/TabBar';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import type { DiaryStackParams, MoreStackParams, TabParams } from '@/src/types/navigation';
 
+import { Prepared } from './Prepared';
 import { ScreenScope } from './ScreenScope';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -27,6 +28,9 @@ const MoreStack = createNativeStackNavigator<MoreStackParams>();
 
 const scoped = ({ children }: { children: ReactElement }): ReactElement => (
   <ScreenScope>{children}</ScreenScope>
+);
+const prepared = ({ children }: { children: ReactElement }): ReactElement => (
+  <Prepared>{children}</Prepared>
 );
 const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
@@ -65,7 +69,12 @@ export function Navigators(): ReactNode {
   return (
     <Tabs.Navigator backBehavior="history" tabBar={tabBar} screenOptions={NO_HEADER}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} layout={scoped} />
-      <Tabs.Screen name="DiaryTab" component={DiaryTab} />
+      <Tabs.Screen
+        name="DiaryTab"
+        component={DiaryTab}
+        layout={prepared}
+        options={{ lazy: false }}
+      />
       <Tabs.Screen name="Timetable" component={TimetableScreen} layout={scoped} />
       <Tabs.Screen name="Attendance" component={AttendanceScreen} layout={scoped} />
       <Tabs.Screen name="MoreTab" component={MoreTab} />

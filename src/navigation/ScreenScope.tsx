@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { outOfSight } from '@/components/ui/platform-props';
 import { StudentContext, useActiveStudent, useFamily } from '@/hooks/use-family';
 import { chooseStudent } from '@/src/state/preferences';
+import { closeSwitcher } from '@/src/state/switcher';
 import { checkStudent } from '@/src/state/sync';
 import { showToast } from '@/src/state/toasts';
 import { ScreenThemeContext, useTheme } from '@/src/theme/theme';
@@ -44,6 +45,9 @@ export function ScreenScope({ children }: Props): ReactNode {
     const timer = setTimeout(() => void checkStudent(student), CHECK_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isFocused, student]);
+
+  // The browser's Back button can take a screen away from under the open sheet.
+  useEffect(() => (isFocused ? closeSwitcher : undefined), [isFocused]);
 
   return (
     <StudentContext value={student}>
