@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 
 import { AttendanceTile } from '@/components/dashboard/AttendanceTile';
 import { HomeworkTile } from '@/components/dashboard/HomeworkTile';
@@ -20,6 +20,8 @@ type Props = BottomTabScreenProps<TabParams, 'Dashboard'>;
 export function DashboardScreen({ navigation, route }: Props): ReactNode {
   const { school } = useFamily();
   const now = useNow();
+  // The last card is at or below the fold, so the day's lessons do not wait for it.
+  const hasPainted = useDeferredValue(true, false);
 
   const cameByUnknownLink = route.params?.unknownLink;
   useEffect(() => {
@@ -37,7 +39,7 @@ export function DashboardScreen({ navigation, route }: Props): ReactNode {
           <AttendanceTile />
         </Tiles>
         <LessonsCard />
-        <LatestRemarkCard />
+        {hasPainted && <LatestRemarkCard />}
       </Body>
     </Screen>
   );

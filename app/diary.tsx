@@ -13,6 +13,7 @@ import { Note } from '@/components/ui/Note';
 import { useDiary } from '@/hooks/use-diary';
 import { useDiaryDate } from '@/hooks/use-diary-date';
 import { useStudent } from '@/hooks/use-family';
+import { useQuickParams } from '@/hooks/use-quick-params';
 import { fullDate } from '@/src/domain/date-labels';
 import { classLabel } from '@/src/domain/siblings';
 import { classOn } from '@/src/domain/timetable';
@@ -29,13 +30,14 @@ export function DiaryScreen({ navigation, route }: Props): ReactNode {
   const styles = useStyles();
   const student = useStudent();
   const diary = useDiary(student);
-  const entryId = route.params?.entry;
+  const [params, setParams] = useQuickParams(route.params, navigation.setParams);
+  const entryId = params?.entry;
 
   const turnTo = (day?: SchoolDate): void => {
-    navigation.setParams({ date: day, entry: undefined });
+    setParams({ date: day, entry: undefined });
     announce(day ? fullDate(day) : 'Back to today');
   };
-  const { date, isHome, explanation } = useDiaryDate(route.params?.date, turnTo);
+  const { date, isHome, explanation } = useDiaryDate(params?.date, turnTo);
 
   return (
     <Screen

@@ -1,8 +1,11 @@
+import { writeFile } from 'node:fs/promises';
+
 import { test } from './support/test';
 import { tour, TOUR_SETTING } from './support/tour';
 import { LARGE_TEXT_PHONE, enlargeText } from './support/large-text';
 
-// `npm run screenshots` writes every screen to screenshots/<setting>/.
+// `npm run screenshots` writes every screen to screenshots/<setting>/, and renews the README's.
+const IN_README = ['dashboard', 'diary', 'homework', 'switcher'];
 const SETTINGS = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },
@@ -15,9 +18,11 @@ for (const [setting, options] of Object.entries(SETTINGS)) {
     test.use({ ...TOUR_SETTING, ...options, reducedMotion: 'reduce' });
     test(setting, async ({ app, office, page }) => {
       if (setting === 'large-text') await enlargeText(page);
-      await tour(app, office, (name) =>
-        page.screenshot({ path: `screenshots/${setting}/${name}.png` }),
-      );
+      await tour(app, office, async (name) => {
+        const picture = await page.screenshot({ path: `screenshots/${setting}/${name}.png` });
+        if (options.colorScheme && IN_README.includes(name))
+          await writeFile(`docs/pictures/${name}-${setting}.png`, picture);
+      });
     });
   });
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -20,6 +20,8 @@ export function AttendanceSummary({ records }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const threshold = useFamily().school.attendanceThreshold;
+  // The charts are slow to draw, and the figure above them is what was asked for.
+  const hasPainted = useDeferredValue(true, false);
   const result = standing(records, threshold);
   return (
     <>
@@ -49,7 +51,7 @@ export function AttendanceSummary({ records }: Props): ReactNode {
           color="muted"
         >{`The school requires ${threshold}%. Excused days are not counted.`}</Text>
       </Card>
-      {result && <AttendanceCharts records={records} threshold={threshold} />}
+      {result && hasPainted && <AttendanceCharts records={records} threshold={threshold} />}
     </>
   );
 }

@@ -37,6 +37,8 @@ export const linking: LinkingOptions<TabParams> = {
     },
   },
   getStateFromPath: (path, config) => {
+    // The usual launch, which need not wait for the table above to be compiled.
+    if (path === '/') return { routes: [{ name: 'Dashboard' }] };
     try {
       return getStateFromPath(path, config) ?? UNKNOWN_LINK;
     } catch {
