@@ -56,7 +56,7 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
             noOfSections={2}
             barWidth={barWidth}
             spacing={step - barWidth}
-            initialSpacing={(step - barWidth) / 2}
+            initialSpacing={space.xs}
             endSpacing={0}
             barBorderTopLeftRadius={5}
             barBorderTopRightRadius={5}

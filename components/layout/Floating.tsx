@@ -10,11 +10,20 @@ type Props = {
   lifetimeMs: number;
   onExpire: () => void;
   place: Pick<ViewStyle, 'top' | 'bottom'>;
+  /** Lets touches through to the screen beneath. */
+  isPassive?: boolean;
   children: ReactNode;
 };
 
 /** A passing message over the screen. Give it a new `key` to start its time again. */
-export function Floating({ spoken, lifetimeMs, onExpire, place, children }: Props): ReactNode {
+export function Floating({
+  spoken,
+  lifetimeMs,
+  onExpire,
+  place,
+  isPassive,
+  children,
+}: Props): ReactNode {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken);
     const timer = setTimeout(onExpire, lifetimeMs);
@@ -22,7 +31,7 @@ export function Floating({ spoken, lifetimeMs, onExpire, place, children }: Prop
   }, [spoken, lifetimeMs, onExpire]);
 
   return (
-    <View style={[styles.layer, place]}>
+    <View style={[styles.layer, isPassive ? styles.passive : styles.tappable, place]}>
       <Card look="lead" role="alert" style={styles.card}>
         {children}
       </Card>
@@ -31,6 +40,8 @@ export function Floating({ spoken, lifetimeMs, onExpire, place, children }: Prop
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', left: GUTTER, right: GUTTER },
+  passive: { pointerEvents: 'none' },
+  tappable: { pointerEvents: 'box-none' },
   card: { ...column, ...row, gap: space.sm, minHeight: 52, paddingVertical: space.xs },
 });

@@ -26,6 +26,7 @@ export function ToastHost(): ReactNode {
       spoken={message}
       lifetimeMs={action ? 10_000 : 5000}
       onExpire={dismissToast}
+      isPassive={!action}
       place={{ bottom: insets.bottom + TAB_BAR_AND_BUTTON }}
     >
       <Text variant="strong" color="onLead" fill>

@@ -32,6 +32,7 @@ test("a school with no zone follows the phone's", () => {
 test('days are named from today', () => {
   expect(relativeDay('2027-02-01', '2027-01-31')).toBe('tomorrow');
   expect(relativeDay('2027-01-08', '2027-01-10')).toBe('Fri 8 Jan');
+  expect(relativeDay('2026-01-08', '2027-01-10')).toBe('8 Jan 2026');
   expect(comingDay('2027-01-11', '2027-01-08')).toBe('Monday');
   expect(comingDay('2027-01-18', '2027-01-11')).toBe('Mon 18 Jan');
   expect(distanceLabel('2027-01-26', '2027-01-06')).toBe('In 20 days');

@@ -39,8 +39,12 @@ function nearDay(date: SchoolDate, today: SchoolDate): string | undefined {
   return ['yesterday', 'today', 'tomorrow'][daysBetween(today, date) + 1];
 }
 
-/** "today", "tomorrow", "yesterday" or "Fri 8 Jan". */
+// Remarks outlast the school year, and beyond this the same day and month could be either year's.
+const SAME_YEAR_DAYS = 300;
+
+/** "today", "tomorrow", "yesterday", "Fri 8 Jan" or, far off, "8 Jan 2026". */
 export function relativeDay(date: SchoolDate, today: SchoolDate): string {
+  if (Math.abs(daysBetween(today, date)) > SAME_YEAR_DAYS) return labeller('d MMM yyyy')(date);
   return nearDay(date, today) ?? shortDate(date);
 }
 

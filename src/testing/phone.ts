@@ -124,6 +124,10 @@ class Phone {
 /** Gives each test of a file a new phone and a new server. */
 export function phoneForEachTest() {
   const phone = new Phone();
+  const timeouts = [];
+  const { setTimeout } = globalThis;
+  // Not a spy, which the testing library would take for fake timers.
+  globalThis.setTimeout = (...args) => timeouts[timeouts.push(setTimeout(...args)) - 1];
   beforeEach(async () => {
     jest.useFakeTimers({ now: new Date(NOW), advanceTimers: true, doNotFake: TIMERS });
     globalThis.device = newDevice();
@@ -133,6 +137,8 @@ export function phoneForEachTest() {
   afterEach(async () => {
     await phone.quit();
     await phone.server.stop();
+    // A real process takes its timers with it. The charts leave one that would outlive the test.
+    timeouts.splice(0).forEach((timeout) => clearTimeout(timeout));
     jest.useRealTimers();
   });
   return phone;
