@@ -53,9 +53,12 @@ test('with nothing cached, a failed read is an error with "Try again", never an 
   await expect(app.text("Couldn't load the diary")).toBeVisible();
   await expect(app.text(/No entry yet|No school/)).toHaveCount(0);
 
-  await office.fault();
+  // The sync goes on failing, or it could mend the page before the button does.
+  await office.fault({ route: 'GET /students/:id/diary/months', status: 500 });
   await app.button('Try again').click();
   await expect(app.text('Linear equations')).toBeVisible();
+  await office.fault();
+  await app.button('Refresh').click();
   await expect(app.text(/^Couldn't/)).toHaveCount(0);
 });
 
