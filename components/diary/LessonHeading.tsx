@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { BellTag } from '@/components/timetable/BellTag';
 import { spokenAsOne } from '@/components/ui/platform-props';
 import { Text } from '@/components/ui/Text';
-import { joined } from '@/src/domain/text';
 import { spokenPeriod, type BellState, type Period } from '@/src/domain/timetable';
 import { space } from '@/src/theme/spacing';
 
@@ -13,7 +12,7 @@ type Props = { period?: Period; subject: string; teacher?: string; bell?: BellSt
 /** Read as one sentence, the margin's period and times included. */
 export function LessonHeading({ period, subject, teacher, bell }: Props): ReactNode {
   if (!subject && !teacher) return null;
-  const sentence = period && joined([spokenPeriod(period, subject, teacher), bell], ', ');
+  const sentence = period && spokenPeriod(period, subject, teacher, bell);
   return (
     <View
       role="heading"

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { PagePeriod } from '@/src/domain/diary';
-import { canFold, subjectsOf, type BellState } from '@/src/domain/timetable';
+import { canFold, subjectLine, subjectsOf, type BellState } from '@/src/domain/timetable';
 import type { Slot } from '@/src/types/timetable';
 
 import { EntryTargetContext } from './entry-target';
@@ -40,7 +40,7 @@ export function PeriodRow({ period, bell, unwrittenLabel }: Props): ReactNode {
         <View>
           <LessonHeading
             period={period}
-            subject={subjectsOf(unwritten).join(', ')}
+            subject={subjectLine(unwritten)}
             teacher={period.unwrittenTeacher}
             bell={written.length === 0 ? bell : undefined}
           />

@@ -5,13 +5,12 @@ import { spokenAsOne } from '@/components/ui/platform-props';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/use-school-time';
-import { joined } from '@/src/domain/text';
 import {
   attendedPeriodsOn,
   bellStates,
   soleTeacherOf,
   spokenPeriod,
-  subjectsOf,
+  subjectLine,
   type Schedule,
 } from '@/src/domain/timetable';
 import { row, space, TOUCH_TARGET } from '@/src/theme/spacing';
@@ -32,13 +31,13 @@ export function PeriodList({ schedule, date, detailed }: Props): ReactNode {
     <View role="list" style={styles.list}>
       {attendedPeriodsOn(schedule, date).map((period) => {
         const bell = bells[period.period];
-        const subjects = subjectsOf(period.taken).join(', ');
+        const subjects = subjectLine(period.taken);
         const teacher = detailed ? soleTeacherOf(schedule, period.taken) : undefined;
         return (
           <View
             key={period.period}
             role="listitem"
-            aria-label={joined([spokenPeriod(period, subjects, teacher), bell], ', ')}
+            aria-label={spokenPeriod(period, subjects, teacher, bell)}
             aria-current={bell === 'now' && 'time'}
             style={[styles.row, detailed && bell === 'now' && styles.current]}
             {...spokenAsOne}

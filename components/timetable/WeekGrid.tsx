@@ -11,6 +11,7 @@ import { joined } from '@/src/domain/text';
 import {
   bellStates,
   spokenPeriod,
+  subjectLine,
   subjectsOf,
   type Period,
   type Schedule,
@@ -36,11 +37,10 @@ type CellProps = { day: GridDay; row: Period; isNow: boolean; width: number };
 function Cell({ day, row, isNow, width }: CellProps): ReactNode {
   const styles = useStyles();
   const period = day.periods.find((own) => own.period === row.period);
-  const subjects = period && subjectsOf(period.taken).join(', ');
+  const subjects = subjectLine(period?.taken ?? []);
   // Phones do not read a table's headers with its cells.
   const spoken =
-    period &&
-    joined([longDate(day.date), spokenPeriod(period, subjects ?? ''), isNow && 'now'], ', ');
+    period && joined([longDate(day.date), spokenPeriod(period, subjects), isNow && 'now'], ', ');
   const ink = isNow ? 'onSelected' : 'text';
   return (
     <View

@@ -2,7 +2,7 @@ import { fullDate, shortDate } from './date-labels';
 import { taughtBy, unwrittenLabel, type DiaryPage, type Lesson, type PagePeriod } from './diary';
 import { hasHomework, type Homework } from './homework';
 import { joined } from './text';
-import { subjectsOf } from './timetable';
+import { subjectLine } from './timetable';
 
 function lessonLines(lesson: Lesson): string[] {
   return [
@@ -15,7 +15,7 @@ function lessonLines(lesson: Lesson): string[] {
 }
 
 function periodLines(page: DiaryPage, period: PagePeriod): string[] {
-  const unwritten = subjectsOf(period.unwritten).join(', ');
+  const unwritten = subjectLine(period.unwritten);
   return [
     `P${period.period} ${period.startTime}–${period.endTime}`,
     ...period.written.flatMap(lessonLines),

@@ -4,7 +4,7 @@ import type { Slot, Teacher, Timetable } from '@/src/types/timetable';
 
 import { addDays, appliesOn, isInYear, nearestInYear, weekdayOf } from './calendar';
 import type { SchoolTime } from './clock';
-import { distinct, fingerprint } from './text';
+import { distinct, fingerprint, joined } from './text';
 
 /** Everything that decides which lessons one student has on a date. */
 export type Schedule = {
@@ -45,6 +45,11 @@ function slotsOn(schedule: Schedule, date: SchoolDate): Slot[] {
 
 export function subjectsOf(slots: Slot[]): string[] {
   return distinct(slots.map((slot) => slot.subject));
+}
+
+/** The one line that slots share, naming each subject once. */
+export function subjectLine(slots: Slot[]): string {
+  return subjectsOf(slots).join(', ');
 }
 
 /** Only a guess can be wrong: a slot that the school assigned to the student always stays. */
@@ -170,7 +175,15 @@ export function currentTeachers({ school, timetable }: Schedule, today: SchoolDa
 }
 
 /** One period as a screen reader says it. */
-export function spokenPeriod(period: Period, subject: string, teacher?: string): string {
+export function spokenPeriod(
+  period: Period,
+  subject: string,
+  teacher?: string,
+  bell?: BellState,
+): string {
   const lesson = teacher ? `${subject} with ${teacher}` : subject;
-  return `Period ${period.period}, ${period.startTime} to ${period.endTime}, ${lesson}`;
+  return joined(
+    [`Period ${period.period}`, `${period.startTime} to ${period.endTime}`, lesson, bell],
+    ', ',
+  );
 }

@@ -1,4 +1,4 @@
-import { monthsApart } from '@/src/domain/calendar';
+import { monthOf, monthsApart } from '@/src/domain/calendar';
 import { schoolTime } from '@/src/domain/clock';
 import type { Expendable } from '@/src/services/storage';
 import { monthOfResource } from '@/src/services/student-api';
@@ -48,7 +48,8 @@ type Fields = Record<string, unknown> | null | undefined;
 function isIntact(name: string, data: unknown): boolean {
   if (name === CHECKED_AT) return typeof data === 'number';
   const lists = LISTS[monthOfResource(name) ? 'diary' : name];
-  return Object.entries(lists ?? { unknown: '' }).every(([list, field]) => {
+  if (!lists) return false;
+  return Object.entries(lists).every(([list, field]) => {
     const rows = (data as Fields)?.[list];
     return Array.isArray(rows) && rows.every((row: Fields) => typeof row?.[field] === 'string');
   });
@@ -77,7 +78,7 @@ export function fromStorageValue(name: string, json: string | null): CachedValue
 /** Months from today; -1 for anything that is not a diary month. */
 function remoteness(storageKey: string): number {
   const month = monthOfResource(fromStorageKey(storageKey)?.[2] ?? '');
-  return month ? monthsApart(month, schoolTime(Date.now(), []).date.slice(0, 7)) : -1;
+  return month ? monthsApart(month, monthOf(schoolTime(Date.now(), []).date)) : -1;
 }
 
 /** Only diary months make way, the farthest from today first, and never for a farther one. */
