@@ -47,9 +47,19 @@ export function subjectOf(entry: Entry): string {
   return entry.subject ?? 'Other';
 }
 
-export function allEntries({ months }: Pick<Diary, 'months'>): Entry[] {
-  return [...months.values()].flat();
+export type Year = Pick<Diary, 'months'>;
+
+/** Works something out once for each state of a year, which is replaced and never changed in place. */
+export function perYear<Result>(work: (year: Year) => Result): (year: Year) => Result {
+  const results = new WeakMap<Year['months'], Result>();
+  return (year) => {
+    const result = results.get(year.months) ?? work(year);
+    results.set(year.months, result);
+    return result;
+  };
 }
+
+export const allEntries = perYear(({ months }): readonly Entry[] => [...months.values()].flat());
 
 /** Names the entry's teacher where that is not the timetable's. */
 export function substituteOf({ slot }: Lesson, entry: Entry): string | undefined {

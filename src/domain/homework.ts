@@ -4,7 +4,7 @@ import type { Entry } from '@/src/types/diary';
 import { addDays } from './calendar';
 import type { SchoolTime } from './clock';
 import { comingDay, longDate, relativeDay } from './date-labels';
-import { allEntries, subjectOf, type Diary } from './diary';
+import { allEntries, perYear, subjectOf, type Diary } from './diary';
 import { distinct, fingerprint } from './text';
 import { isFoldedAway, lastBell, nextSchoolDay } from './timetable';
 
@@ -40,15 +40,16 @@ export function dueLabel({ homeworkDue }: Homework, today: SchoolDate): string {
   return homeworkDue ? `due ${relativeDay(homeworkDue, today)}` : 'no due date';
 }
 
+const allHomework = perYear((year) => allEntries(year).filter(hasHomework));
+
 /** The student's own homework that has been set by today. */
 function setHomework(
   diary: Diary,
   today: SchoolDate,
   wanted: (entry: Entry) => boolean,
 ): Homework[] {
-  return allEntries(diary).filter(
-    (entry): entry is Homework =>
-      wanted(entry) && entry.date <= today && hasHomework(entry) && !isFoldedAway(diary, entry),
+  return allHomework(diary).filter(
+    (entry) => wanted(entry) && entry.date <= today && !isFoldedAway(diary, entry),
   );
 }
 

@@ -1,28 +1,8 @@
 import type { Entry } from '@/src/types/diary';
 
-import { allEntries, subjectOf, type Diary } from './diary';
+import { allEntries, subjectOf, type Year } from './diary';
+import { alphabetical, plainLetters } from './letters';
 import { distinct } from './text';
-
-// Unicode gives these no accent to strip, yet people type them as plain letters.
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  æ: 'ae',
-  œ: 'oe',
-  ς: 'σ',
-  '’': "'",
-};
-
-function searchable(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßıłøđæœς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
-}
 
 // Entries are never changed in place, so each is prepared once however much is typed.
 const preparedText = new WeakMap<Entry, string>();
@@ -30,17 +10,15 @@ const preparedText = new WeakMap<Entry, string>();
 function textOf(entry: Entry): string {
   let text = preparedText.get(entry);
   if (text === undefined) {
-    text = searchable(`${entry.topic}\n${entry.homework ?? ''}`);
+    text = plainLetters(`${entry.topic}\n${entry.homework ?? ''}`);
     preparedText.set(entry, text);
   }
   return text;
 }
 
 function wordsOf(query: string): string[] {
-  return searchable(query).split(/\s+/).filter(Boolean);
+  return plainLetters(query).split(/\s+/).filter(Boolean);
 }
-
-type Year = Pick<Diary, 'months'>;
 
 /** Entries whose topic or homework holds every word, newest first. */
 export function searchDiary(year: Year, query: string, subject?: string): Entry[] {
@@ -56,7 +34,7 @@ export function searchDiary(year: Year, query: string, subject?: string): Entry[
 }
 
 export function writtenSubjects(year: Year): string[] {
-  return distinct(allEntries(year).map(subjectOf)).sort((a, b) => a.localeCompare(b));
+  return distinct(allEntries(year).map(subjectOf)).sort(alphabetical);
 }
 
 const LEAD_IN = 40;
@@ -64,7 +42,7 @@ const LEAD_IN = 40;
 /** The text from just before its first match, so that a short preview shows what was found. */
 export function excerpt(text: string, query: string): string {
   const [word = ''] = wordsOf(query);
-  const match = searchable(text).indexOf(word);
+  const match = plainLetters(text).indexOf(word);
   const start = match > LEAD_IN ? text.lastIndexOf(' ', match - LEAD_IN) : -1;
   return start > 0 ? `…${text.slice(start + 1)}` : text;
 }

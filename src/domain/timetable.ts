@@ -4,6 +4,7 @@ import type { Slot, Teacher, Timetable } from '@/src/types/timetable';
 
 import { addDays, appliesOn, isInYear, nearestInYear, weekdayOf } from './calendar';
 import type { SchoolTime } from './clock';
+import { alphabetical } from './letters';
 import { distinct, fingerprint, joined } from './text';
 
 /** Everything that decides which lessons one student has on a date. */
@@ -171,7 +172,7 @@ export function currentTeachers({ school, timetable }: Schedule, today: SchoolDa
       subjects: subjectsOf(slots.filter((slot) => slot.teacherId === teacher.id)),
     }))
     .filter((teacher) => teacher.subjects.length > 0)
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => alphabetical(a.name, b.name));
 }
 
 /** One period as a screen reader says it. */
