@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AttendanceRow } from '@/components/attendance/AttendanceRow';
 import { AttendanceSummary } from '@/components/attendance/AttendanceSummary';
 import { ListBody } from '@/components/layout/Body';
 import { Screen } from '@/components/layout/Screen';
+import { View } from '@/components/ui/base/View';
 import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Pending';

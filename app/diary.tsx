@@ -20,7 +20,7 @@ import { classOn } from '@/src/domain/timetable';
 import { announce } from '@/src/services/announce';
 import { softShadow } from '@/src/theme/shadows';
 import { space } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 import type { SchoolDate } from '@/src/types/common';
 import type { DiaryStackParams } from '@/src/types/navigation';
 

@@ -113,3 +113,15 @@ test('the keyboard reaches a tick and the switcher, with a visible focus', async
   await expect(chip).toContainText('Ben');
   await expect(chip).toBeFocused();
 });
+
+test('after a turn the keyboard stays on the open page', async ({ app, page }) => {
+  await app.signIn('/diary/2027-01-12');
+  await app.button('Previous day').click();
+  await expect(page).toHaveURL(/2027-01-11/);
+  await app.button('Refresh').focus();
+  await page.keyboard.press('Tab');
+  await expect(app.role('tab', 'Dashboard')).toBeFocused();
+  await app.button(/^Due this day/).focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(app.button(/^Sunday 17 January/)).toBeFocused();
+});

@@ -49,6 +49,15 @@ test('school text stays text, with links, line breaks and any script', async ({ 
   expect(await isCut()).toBe(false);
 });
 
+test('school text can be selected, and labels cannot', async ({ app, page }) => {
+  const selected = () => page.evaluate(() => String(getSelection()));
+  await app.signIn('/diary');
+  await app.role('heading', 'Diary').dblclick({ position: { x: 10, y: 10 } });
+  expect(await selected()).toBe('');
+  await app.text('Friction').dblclick({ position: { x: 10, y: 10 } });
+  expect(await selected()).toBe('Friction');
+});
+
 test('parallel slots form one group, and "Not my lesson" folds one away until undone', async ({
   app,
   office,

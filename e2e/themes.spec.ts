@@ -62,3 +62,15 @@ test("a theme change keeps the user's place", async ({ app, page }) => {
   await expect(app.date).toContainText('Wednesday 13 January');
   await expect(app.period(6)).toBeInViewport();
 });
+
+test('a theme change reaches the charts of a screen that was open behind Settings', async ({
+  app,
+}) => {
+  await app.signIn('/attendance');
+  const axisLabel = app.role('img', /^Attendance by month/).getByText('100%');
+  await expect(axisLabel).toHaveCSS('color', 'rgb(91, 99, 113)');
+  await app.more('Settings');
+  await app.role('radio', 'Dark').click();
+  await app.tab('Attendance');
+  await expect(axisLabel).toHaveCSS('color', 'rgb(159, 173, 191)');
+});

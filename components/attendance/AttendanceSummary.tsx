@@ -1,14 +1,16 @@
 import { useDeferredValue, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFamily } from '@/hooks/use-family';
+import { useHasBeenOpen } from '@/hooks/use-has-been-open';
 import { percentLabel, standing } from '@/src/domain/attendance';
 import { space } from '@/src/theme/spacing';
-import { themedStyles, useTheme } from '@/src/theme/theme';
+import { useTheme } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 import type { AttendanceRecord } from '@/src/types/attendance';
 
 import { AttendanceCharts } from './charts';
@@ -21,7 +23,7 @@ export function AttendanceSummary({ records }: Props): ReactNode {
   const { colors } = useTheme();
   const threshold = useFamily().school.attendanceThreshold;
   // The charts are slow to draw, and the figure above them is what was asked for.
-  const hasPainted = useDeferredValue(true, false);
+  const hasPainted = useDeferredValue(useHasBeenOpen(), false);
   const result = standing(records, threshold);
   return (
     <>

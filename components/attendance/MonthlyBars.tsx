@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
+import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
-import { inertProps, spokenAsOne } from '@/components/ui/platform-props';
+import { inertProps } from '@/components/ui/platform-props';
 import { Text } from '@/components/ui/Text';
 import { monthlyStanding, percentLabel } from '@/src/domain/attendance';
 import { monthLabel } from '@/src/domain/date-labels';
@@ -41,7 +42,7 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
         role="img"
         aria-label={`Attendance by month: ${inWords.join(', ')}`}
         style={styles.chart}
-        {...spokenAsOne}
+        accessible
       >
         <View {...inertProps(true)}>
           <BarChart
@@ -60,6 +61,7 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
             endSpacing={0}
             barBorderTopLeftRadius={5}
             barBorderTopRightRadius={5}
+            animationDuration={0}
             disableScroll
             disablePress
             yAxisLabelWidth={AXIS_WIDTH}

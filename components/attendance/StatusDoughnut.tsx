@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 
+import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { spokenAsOne } from '@/components/ui/platform-props';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { tally } from '@/src/domain/attendance';
@@ -36,7 +36,7 @@ export function StatusDoughnut({ records }: Props): ReactNode {
           role="img"
           aria-label={`Days: ${COUNTED.map((status) => `${counts[status]} ${status}`).join(', ')}`}
           style={styles.chart}
-          {...spokenAsOne}
+          accessible
         >
           <PieChart
             data={slices}

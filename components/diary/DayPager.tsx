@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useDeferredValue,
   useEffectEvent,
@@ -9,12 +10,12 @@ import {
 import {
   ScrollView,
   useWindowDimensions,
-  View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
 
-import { inertProps } from '@/components/ui/platform-props';
+import { View } from '@/components/ui/base/View';
+import { inertProps, outOfSight, selfContained } from '@/components/ui/platform-props';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { addDays, daysBetween } from '@/src/domain/calendar';
 import type { SchoolDate } from '@/src/types/common';
@@ -32,11 +33,15 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
   const { width } = useWindowDimensions();
   const index = daysBetween(academicYearStart, date);
   const lastIndex = daysBetween(academicYearStart, academicYearEnd);
-  const indexes = [index - 1, index, index + 1].filter((i) => i >= 0 && i <= lastIndex);
 
-  // Neighbours are drawn after the open page has painted, so they never delay a turn or a switch.
+  // Neighbours come and go after the open page has painted, so they never delay it.
   const settledIndex = useDeferredValue(index, -Infinity);
   const settledStudent = useDeferredValue(student.id);
+  const hasSettledInView = useDeferredValue(useIsFocused());
+  const anchor = Math.abs(index - settledIndex) <= 1 ? settledIndex : index;
+  const first = Math.max(Math.min(index, anchor) - 1, 0);
+  const last = Math.min(Math.max(index, anchor) + 1, lastIndex);
+  const indexes = Array.from({ length: last - first + 1 }, (_, i) => first + i);
   const isReady = (i: number): boolean =>
     i === index || (settledStudent === student.id && Math.abs(i - settledIndex) <= 1);
 
@@ -75,14 +80,23 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
       contentOffset={contentOffset}
       contentContainerStyle={{
         width: (lastIndex + 1) * width,
-        paddingLeft: Math.max(index - 1, 0) * width,
+        paddingLeft: first * width,
       }}
       scrollEventThrottle={16}
       onScroll={followSwipe}
       onLayout={jumpToOpenDay}
     >
       {indexes.map((i) => (
-        <View key={i} style={{ width, height: '100%' }} {...inertProps(i !== index)}>
+        <View
+          key={i}
+          style={[
+            { width, height: '100%' },
+            selfContained,
+            i !== index && !hasSettledInView && outOfSight,
+          ]}
+          {...inertProps(i !== anchor)}
+          aria-hidden={i !== index}
+        >
           {isReady(i) && renderDay(addDays(academicYearStart, i))}
         </View>
       ))}

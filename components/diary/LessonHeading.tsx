@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BellTag } from '@/components/timetable/BellTag';
-import { spokenAsOne } from '@/components/ui/platform-props';
+import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import { spokenPeriod, type BellState, type Period } from '@/src/domain/timetable';
 import { space } from '@/src/theme/spacing';
@@ -14,13 +14,7 @@ export function LessonHeading({ period, subject, teacher, bell }: Props): ReactN
   if (!subject && !teacher) return null;
   const sentence = period && spokenPeriod(period, subject, teacher, bell);
   return (
-    <View
-      role="heading"
-      aria-level={2}
-      aria-label={sentence}
-      style={styles.heading}
-      {...spokenAsOne}
-    >
+    <View role="heading" aria-level={2} aria-label={sentence} style={styles.heading} accessible>
       <View style={styles.names}>
         {subject !== '' && <Text variant="strong">{subject}</Text>}
         {teacher && (

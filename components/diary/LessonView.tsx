@@ -1,14 +1,15 @@
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View as MeasurableView } from 'react-native';
 
 import { HomeworkNote } from '@/components/homework/HomeworkNote';
+import { View } from '@/components/ui/base/View';
 import { SchoolText } from '@/components/ui/SchoolText';
 import { Text } from '@/components/ui/Text';
 import { substituteOf, taughtBy, type Lesson } from '@/src/domain/diary';
 import { hasHomework } from '@/src/domain/homework';
 import type { BellState, Period } from '@/src/domain/timetable';
 import { space } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import { EntryTargetContext } from './entry-target';
 import { LessonHeading } from './LessonHeading';
@@ -25,7 +26,12 @@ export function LessonView({ lesson, period, bell, children }: Props): ReactNode
   return (
     <View style={styles.lesson}>
       {isTarget && (
-        <View key={target?.id} ref={target?.reveal} testID="linked-entry" style={styles.marker} />
+        <MeasurableView
+          key={target?.id}
+          ref={target?.reveal}
+          testID="linked-entry"
+          style={styles.marker}
+        />
       )}
       <LessonHeading period={period} subject={lesson.subject} teacher={teacher} bell={bell} />
       {lesson.entries.map((entry, index) => {

@@ -1,7 +1,7 @@
 import { createContext, use, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
+import { View } from '@/components/ui/base/View';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,7 +9,8 @@ import { useToday } from '@/hooks/use-school-time';
 import { isInYear, monthOf, monthsOfYear, weekOf } from '@/src/domain/calendar';
 import { dayOfMonth, fullDate, monthLabel, shortWeekday } from '@/src/domain/date-labels';
 import { radius, row, space } from '@/src/theme/spacing';
-import { themedStyles, useTheme } from '@/src/theme/theme';
+import { useTheme } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import type { DatePickerProps } from './date-picker-props';
 

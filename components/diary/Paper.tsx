@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import type { Period } from '@/src/domain/timetable';
 import { softShadow } from '@/src/theme/shadows';
 import { radius, row, space } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 const MARGIN_WIDTH = 52;
 const LARGE_TEXT = 1.4;

@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import type { PagePeriod } from '@/src/domain/diary';
 import { canFold, subjectLine, subjectsOf, type BellState } from '@/src/domain/timetable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDiary } from '@/hooks/use-diary';
@@ -12,7 +12,7 @@ import { homeworkDueOn } from '@/src/domain/homework';
 import { joined } from '@/src/domain/text';
 import { isSchoolDay } from '@/src/domain/timetable';
 import { radius } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 import type { SchoolDate } from '@/src/types/common';
 
 type DayProps = {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -11,7 +11,7 @@ import { subjectOf } from '@/src/domain/diary';
 import { tickState, type Homework } from '@/src/domain/homework';
 import { distinct } from '@/src/domain/text';
 import { space } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import { HomeworkRows } from './HomeworkRows';
 

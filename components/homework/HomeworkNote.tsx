@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Row } from '@/components/ui/Row';
 import { SchoolText } from '@/components/ui/SchoolText';
 import { Tag } from '@/components/ui/Tag';
@@ -10,7 +10,7 @@ import { useTickState } from '@/hooks/use-homework';
 import { useToday } from '@/hooks/use-school-time';
 import { dueLabel, homeworkName, type Homework } from '@/src/domain/homework';
 import { space } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import { TickBox } from './TickBox';
 

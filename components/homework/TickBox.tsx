@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Homework } from '@/src/domain/homework';
 import { lightTap } from '@/src/services/haptics';
 import { toggleTick } from '@/src/state/marks';
 import type { Scope } from '@/src/state/scope';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 type Props = { student: Scope; homework: Homework; label: string; isDone: boolean };
 

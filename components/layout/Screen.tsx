@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StudentChip } from '@/components/students/StudentChip';
+import { View } from '@/components/ui/base/View';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Title } from '@/components/ui/Title';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { classLabel } from '@/src/domain/siblings';
 import { column, GUTTER, space } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import { ConnectionBar } from './ConnectionBar';
 

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 const TABS = [
   ['Remarks', 'Remarks'],

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import type { Sibling } from '@/src/domain/siblings';
 import { childColors } from '@/src/theme/colors';

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useStudent } from '@/hooks/use-family';
 import { openSwitcher } from '@/src/state/switcher';
 import { radius, row } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import { Avatar } from './Avatar';
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { spokenAsOne } from '@/components/ui/platform-props';
+import { View } from '@/components/ui/base/View';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/use-school-time';
@@ -15,7 +14,7 @@ import {
 } from '@/src/domain/timetable';
 import { row, space, TOUCH_TARGET } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 import type { SchoolDate } from '@/src/types/common';
 
 import { BellTag } from './BellTag';
@@ -40,7 +39,7 @@ export function PeriodList({ schedule, date, detailed }: Props): ReactNode {
             aria-label={spokenPeriod(period, subjects, teacher, bell)}
             aria-current={bell === 'now' && 'time'}
             style={[styles.row, detailed && bell === 'now' && styles.current]}
-            {...spokenAsOne}
+            accessible
           >
             <Text
               variant="compactFigure"

@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Animated, View, type ScrollView } from 'react-native';
+import { Animated, type ScrollView } from 'react-native';
 
+import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
-import { spokenAsOne } from '@/components/ui/platform-props';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/use-school-time';
 import { weekdayOf } from '@/src/domain/calendar';
@@ -18,7 +18,7 @@ import {
 } from '@/src/domain/timetable';
 import { weekGrid, type GridDay } from '@/src/domain/week-grid';
 import { useTextScale } from '@/src/theme/text-scale';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 import type { SchoolDate } from '@/src/types/common';
 
 const PERIOD_WIDTH = 46;
@@ -53,7 +53,7 @@ function Cell({ day, row, isNow, width }: CellProps): ReactNode {
         day.closedFor !== undefined && styles.closed,
         isNow && styles.now,
       ]}
-      {...(period && spokenAsOne)}
+      accessible={period !== undefined}
     >
       {period && (
         <Text variant="captionStrong" color={ink}>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import type { ColorRole } from '@/src/theme/colors';
 import { radius, row, space } from '@/src/theme/spacing';
-import { themedStyles, useTheme } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type Props as TouchableProps } from './Touchable';
 
@@ -37,7 +37,6 @@ export function Button({
   ...rest
 }: Props): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const ink = INKS[kind];
   return (
     <Touchable
@@ -46,7 +45,7 @@ export function Button({
       style={[styles.button, small ? styles.small : styles.large, styles[kind], style]}
       {...rest}
     >
-      {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
+      {busy && <Spinner color={ink} aria-hidden />}
       {icon && !busy && <Icon name={icon} size={small ? 16 : 18} color={ink} />}
       <Text variant={small ? 'smallStrong' : 'strong'} color={ink} centered style={styles.label}>
         {label}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 
 import { softShadow } from '@/src/theme/shadows';
 import { radius, space } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
-import { Touchable } from './Touchable';
+import { View } from './base/View';
+import { Touchable, type Props as TouchableProps } from './Touchable';
 
-type Props = ViewProps & {
+type Props = Omit<TouchableProps, 'onPress'> & {
   /** `lead` is the navy card; `tinted` stands out as chosen or unread. */
   look?: 'plain' | 'lead' | 'tinted';
   onPress?: () => void;

@@ -1,10 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { radius, space } from '@/src/theme/spacing';
-import { themedStyles, useTheme } from '@/src/theme/theme';
+import { useTheme } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 import { typography } from '@/src/theme/typography';
 
+import { View } from './base/View';
 import { Problem } from './Problem';
 import { Row } from './Row';
 import { Text } from './Text';

@@ -1,14 +1,18 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/src/theme/colors';
 import { fontFamily } from '@/src/theme/fonts';
 import { useInks } from '@/src/theme/inks';
 
+import { Words } from './base/Words';
+
 export type IconName = keyof typeof glyphs;
 
-type Props = { name: IconName; size?: number; color?: ColorRole };
+const SIZES = [10, 12, 16, 17, 18, 20, 21, 22, 24, 36] as const;
+
+type Props = { name: IconName; size?: (typeof SIZES)[number]; color?: ColorRole };
 
 /**
  * Decoration only: the control around it carries the name. It draws the Ionicons glyph itself,
@@ -16,12 +20,18 @@ type Props = { name: IconName; size?: number; color?: ColorRole };
  */
 export function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
   const inks = useInks();
-  const box = { fontSize: size, lineHeight: size + 2, width: size };
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, inks[color], box]}>
+    <Words aria-hidden allowFontScaling={false} style={[styles[size], inks[color]]}>
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </Words>
   );
 }
 
-const styles = StyleSheet.create({ icon: { fontFamily: fontFamily('Icons'), userSelect: 'none' } });
+const styles = StyleSheet.create(
+  Object.fromEntries(
+    SIZES.map((size) => [
+      size,
+      { width: size, fontFamily: fontFamily('Icons'), fontSize: size, lineHeight: size + 2 },
+    ]),
+  ),
+);

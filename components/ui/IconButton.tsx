@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { radius } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/src/theme/colors';
 import { row, space } from '@/src/theme/spacing';
-import { useTheme } from '@/src/theme/theme';
+import { useTints } from '@/src/theme/tints';
 
+import { View, type ViewProps } from './base/View';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -17,9 +18,9 @@ export function Note({
   role,
   children,
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const tints = useTints();
   return (
-    <View role={role} style={[styles.note, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View role={role} style={[styles.note, tints[tone]]}>
       <Icon name={icon} size={16} color={tone} />
       <Text variant="smallStrong" color={tone} style={styles.text}>
         {children}

@@ -1,26 +1,19 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { failureMessage } from '@/src/services/failure';
 import { space } from '@/src/theme/spacing';
-import { useTheme } from '@/src/theme/theme';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
 
 type Props = { what: string; error?: Error | null; retry?: () => void };
 
 /** Stands in for data that is not on the phone: loading, or an error. Never an empty state. */
 export function Pending({ what, error, retry }: Props): ReactNode {
-  const { colors } = useTheme();
   if (!error) {
-    return (
-      <ActivityIndicator
-        aria-label={`Loading ${what}`}
-        color={colors.accent}
-        style={styles.loading}
-      />
-    );
+    return <Spinner aria-label={`Loading ${what}`} color="accent" style={styles.loading} />;
   }
   return (
     <EmptyState

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { row, space } from '@/src/theme/spacing';
+
+import { View, type ViewProps } from './base/View';
 
 type Props = ViewProps & { spread?: boolean; centered?: boolean };
 

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Text as Span } from 'react-native';
 
 import { splitLinks } from '@/src/domain/text-links';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 
+import { Link } from './base/Link';
 import { Button } from './Button';
-import { linkProps } from './platform-props';
 import { Text, type Props as TextProps } from './Text';
 
 const FOLDED_LINES = 4;
@@ -25,13 +24,7 @@ export function SchoolText({ text, foldable = true, ...rest }: Props): ReactNode
     <>
       <Text selectable numberOfLines={isLong && !isOpen ? FOLDED_LINES : undefined} {...rest}>
         {splitLinks(text).map((piece, index) =>
-          piece.isLink ? (
-            <Span key={index} style={styles.link} {...linkProps(piece.text)}>
-              {piece.text}
-            </Span>
-          ) : (
-            piece.text
-          ),
+          piece.isLink ? <Link key={index} url={piece.text} style={styles.link} /> : piece.text,
         )}
       </Text>
       {isLong && (

@@ -1,24 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/src/theme/colors';
 import { radius, space } from '@/src/theme/spacing';
-import { useTheme } from '@/src/theme/theme';
+import { useTints } from '@/src/theme/tints';
 
+import { View } from './base/View';
 import { Text } from './Text';
 
 /** With no tone it is grey. */
 type Props = { label: string; tone?: Tone };
 
 export function Tag({ label, tone }: Props): ReactNode {
-  const { colors } = useTheme();
+  const tints = useTints();
   return (
-    <View
-      style={[
-        styles.tag,
-        { backgroundColor: colors[tone ? (`${tone}Tint` as const) : 'neutralTint'] },
-      ]}
-    >
+    <View style={[styles.tag, tints[tone ?? 'neutral']]}>
       <Text variant="captionStrong" color={tone ?? 'secondary'}>
         {label}
       </Text>

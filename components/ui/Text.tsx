@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorRole } from '@/src/theme/colors';
 import { useInks } from '@/src/theme/inks';
 import { maxScaleOf, typography, type TextVariant } from '@/src/theme/typography';
 
-export type Props = TextProps & {
+import { Words, type WordsProps } from './base/Words';
+
+export type Props = WordsProps & {
   variant?: TextVariant;
   color?: ColorRole;
   /** In a row: take the room that is left, and wrap within it. */
@@ -25,7 +27,7 @@ export function Text({
 }: Props): ReactNode {
   const inks = useInks();
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={maxScaleOf(variant)}
       style={[
         typography[variant],
@@ -42,7 +44,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%', minWidth: 0 },
+  text: { maxWidth: '100%' },
   fill: { flex: 1 },
   centered: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },

@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 
 import { NoticeBanner } from '@/components/layout/NoticeBanner';
 import { SiblingSwitcher } from '@/components/students/SiblingSwitcher';
@@ -34,7 +34,8 @@ function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 }
 
 export function AppNavigation(): ReactNode {
-  const theme = useTheme();
+  // Screens cover the navigators' own grounds, so those can follow after the paint.
+  const theme = useDeferredValue(useTheme());
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {

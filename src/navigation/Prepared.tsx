@@ -1,19 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-const AFTER_LAUNCH_MS = 400;
+import { useHasBeenOpen } from '@/hooks/use-has-been-open';
 
-type Props = { children: ReactNode };
+type Props = { afterMs: number; children: ReactNode };
 
 /** Builds a tab in the background soon after launch, or at once if it is opened before that. */
-export function Prepared({ children }: Props): ReactNode {
-  const [isWanted, setIsWanted] = useState(false);
-  if (useIsFocused() && !isWanted) setIsWanted(true);
+export function Prepared({ afterMs, children }: Props): ReactNode {
+  const hasBeenOpen = useHasBeenOpen();
+  const [isDue, setIsDue] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setIsWanted(true)), AFTER_LAUNCH_MS);
+    const timer = setTimeout(() => startTransition(() => setIsDue(true)), afterMs);
     return () => clearTimeout(timer);
-  }, []);
+  }, [afterMs]);
 
-  return isWanted ? children : null;
+  return hasBeenOpen || isDue ? children : null;
 }

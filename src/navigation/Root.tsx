@@ -11,7 +11,7 @@ import { launch } from '@/src/state/launch';
 import { usePreferences } from '@/src/state/preferences';
 import { queryClient } from '@/src/state/query-client';
 import { loadFonts } from '@/src/theme/fonts';
-import { themedStyles } from '@/src/theme/theme';
+import { themedStyles } from '@/src/theme/themed-styles';
 import { ThemeProvider } from '@/src/theme/ThemeProvider';
 
 import { SessionGate } from './SessionGate';

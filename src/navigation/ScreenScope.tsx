@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { outOfSight } from '@/components/ui/platform-props';
+import { View } from '@/components/ui/base/View';
+import { outOfSight, selfContained } from '@/components/ui/platform-props';
 import { StudentContext, useActiveStudent, useFamily } from '@/hooks/use-family';
 import { chooseStudent } from '@/src/state/preferences';
 import { closeSwitcher } from '@/src/state/switcher';
@@ -52,10 +53,10 @@ export function ScreenScope({ children }: Props): ReactNode {
   return (
     <StudentContext value={student}>
       <ScreenThemeContext value={isFocused ? theme : lateTheme}>
-        <View style={[styles.screen, !isFocused && outOfSight]}>{children}</View>
+        <View style={[styles.screen, selfContained, !isFocused && outOfSight]}>{children}</View>
       </ScreenThemeContext>
     </StudentContext>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1, pointerEvents: 'auto' } });

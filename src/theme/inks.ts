@@ -1,7 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 import type { ColorRole } from './colors';
-import { themedStyles } from './theme';
+import { themedStyles } from './themed-styles';
 
 /** A text style for each colour. */
 export const useInks = themedStyles(
