@@ -32,8 +32,8 @@ export function AttendanceScreen(): ReactNode {
       {data ? (
         <ListBody
           data={records.filter((record) => !status || record.status === status).reverse()}
-          keyExtractor={({ date }) => date}
-          renderItem={({ item }) => <AttendanceRow record={item} />}
+          keyOf={({ date }) => date}
+          renderRow={(item) => <AttendanceRow record={item} />}
           header={
             <View style={styles.header}>
               <AttendanceSummary records={records} />
@@ -51,7 +51,8 @@ export function AttendanceScreen(): ReactNode {
               />
             ) : null
           }
-          firstRows={4}
+          firstRows={12}
+          filter={status}
         />
       ) : (
         <Pending what="the attendance" error={error} retry={retry} />

@@ -39,8 +39,8 @@ export function RemarksScreen(): ReactNode {
         <ListBody
           key={`${student.id} ${category}`}
           data={data.remarks.filter((remark) => !category || remark.category === category)}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <RemarkCard remark={item} />}
+          keyOf={({ id }) => id}
+          renderRow={(item) => <RemarkCard remark={item} />}
           empty={
             <EmptyState
               icon="chatbox-ellipses-outline"

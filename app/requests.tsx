@@ -19,8 +19,8 @@ export function RequestsScreen(): ReactNode {
       {data ? (
         <ListBody
           data={data.requests}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
+          keyOf={({ id }) => id}
+          renderRow={(item) => (
             <RequestCard request={item} onPress={() => open.more('Request', { id: item.id })} />
           )}
           header={

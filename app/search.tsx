@@ -75,8 +75,8 @@ export function SearchScreen(): ReactNode {
         <ListBody
           key={`${student.id} ${subject} ${query}`}
           data={results}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <SearchResult entry={item} query={query} />}
+          keyOf={({ id }) => id}
+          renderRow={(item) => <SearchResult entry={item} query={query} />}
           header={
             results.length > 0 ? (
               <Text role="status" variant="small" color="muted">

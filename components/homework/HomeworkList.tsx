@@ -72,8 +72,8 @@ export function HomeworkList({ students }: Props): ReactNode {
   return (
     <ListBody
       data={groups}
-      keyExtractor={({ title }) => title}
-      renderItem={({ item }) => <Group {...item} namesChild={students.length > 1} />}
+      keyOf={({ title }) => title}
+      renderRow={(item) => <Group {...item} namesChild={students.length > 1} />}
       header={hasWholeYear ? nothingDue || null : <PartialYearNote />}
       firstRows={2}
     />

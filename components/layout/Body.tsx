@@ -1,13 +1,7 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  FlatList,
-  ScrollView,
-  StyleSheet,
-  type FlatListProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { List, type ListProps } from '@/components/ui/base/List';
 import { Row } from '@/components/ui/Row';
 import { column, GUTTER, space } from '@/src/theme/spacing';
 
@@ -39,30 +33,17 @@ export function Body({ actions, contentStyle, ref, children }: BodyProps): React
   );
 }
 
-type ListProps<Item> = Pick<FlatListProps<Item>, 'data' | 'keyExtractor' | 'renderItem'> & {
-  header?: ReactElement | null;
-  empty?: ReactElement | null;
-  /** About a screenful. The rest is drawn after the first paint. */
-  firstRows: number;
-};
-
 /** The same for a list that may be long. */
-export function ListBody<Item>({ header, empty, firstRows, ...list }: ListProps<Item>): ReactNode {
+export function ListBody<Item>(list: Omit<ListProps<Item>, 'footer'>): ReactNode {
   const refreshControl = usePullToRefresh();
   return (
-    <FlatList
+    <List
       {...list}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      ListFooterComponent={
+      footer={
         <Row centered>
           <RefreshButton />
         </Row>
       }
-      initialNumToRender={firstRows}
-      maxToRenderPerBatch={firstRows}
-      windowSize={3}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={bodyStyles.content}
     />

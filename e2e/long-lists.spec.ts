@@ -1,0 +1,59 @@
+import { addDays, datesBetween, weekdayOf } from '@/src/domain/calendar';
+
+import { TODAY } from './support/school';
+import { expect, test } from './support/test';
+
+async function scrollUntilVisible(page, row) {
+  await page.mouse.move(195, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(row).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+}
+
+test('scrolling reaches the oldest of many remarks, with each one once and in order', async ({
+  app,
+  office,
+  page,
+}) => {
+  const texts = Array.from({ length: 60 }, (_, i) => `Note ${i}.`);
+  await office.load({
+    remarks: texts.map((text, i) => ({
+      id: `note-${i}`,
+      studentId: 'ben',
+      category: 'academic',
+      text,
+      teacherId: 'Music',
+      createdAt: `${addDays(TODAY, -i)}T07:00:00Z`,
+    })),
+  });
+  await app.signIn('/more/remarks?student=ben');
+  await scrollUntilVisible(page, app.button('Refresh'));
+  await expect(app.text(/^Note \d+\.$/)).toHaveText(texts);
+});
+
+test('an attendance filter keeps the place, and scrolling then reaches all its days', async ({
+  app,
+  office,
+  page,
+}) => {
+  const dates = datesBetween('2026-09-01', '2026-12-18').filter((date) => weekdayOf(date) <= 5);
+  await office.load({
+    attendance: dates.map((date, i) => ({
+      studentId: 'cara',
+      date,
+      status: i % 2 ? 'present' : 'late',
+    })),
+  });
+  await app.signIn('/attendance?student=cara');
+  await expect(app.role('img', /^Attendance by month/)).toBeVisible();
+  const late = app.role('radio', 'Late');
+  await late.evaluate((chip) => chip.scrollIntoView({ block: 'start' }));
+  const before = await late.boundingBox();
+  await late.click();
+  await expect(app.button(/ Present$/)).toHaveCount(0);
+  expect(await late.boundingBox()).toEqual(before);
+
+  await scrollUntilVisible(page, app.button('Refresh'));
+  await expect(app.button(/ Late$/)).toHaveCount(Math.ceil(dates.length / 2));
+});
