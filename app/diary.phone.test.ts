@@ -92,3 +92,14 @@ test('the back button closes the switcher, and a choice in it is announced', asy
     'Switched to Ben',
   );
 });
+
+test('a touch on the page holds background work back until the user is still', async () => {
+  const { betweenTaps } = jest.requireActual('@/src/state/touches');
+  const work = jest.fn();
+  phone.fire(phone.screen.getByText('Linear equations'), 'touchStart');
+  const waiting = betweenTaps().then(work);
+  await new Promise(setImmediate);
+  expect(work).not.toHaveBeenCalled();
+  await waiting;
+  expect(work).toHaveBeenCalled();
+});

@@ -10,7 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
-import { useDiary } from '@/hooks/use-diary';
+import { useSchedule } from '@/hooks/use-diary';
 import { useDiaryDate } from '@/hooks/use-diary-date';
 import { useStudent } from '@/hooks/use-family';
 import { useQuickParams } from '@/hooks/use-quick-params';
@@ -29,7 +29,7 @@ type Props = NativeStackScreenProps<DiaryStackParams, 'Diary'>;
 export function DiaryScreen({ navigation, route }: Props): ReactNode {
   const styles = useStyles();
   const student = useStudent();
-  const diary = useDiary(student);
+  const { data: schedule } = useSchedule(student);
   const [params, setParams] = useQuickParams(route.params, navigation.setParams);
   const entryId = params?.entry;
 
@@ -42,7 +42,7 @@ export function DiaryScreen({ navigation, route }: Props): ReactNode {
   return (
     <Screen
       title="Diary"
-      eyebrow={classLabel((diary && classOn(diary, date)) ?? student)}
+      eyebrow={classLabel((schedule && classOn(schedule, date)) ?? student)}
       actions={
         <>
           <IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />

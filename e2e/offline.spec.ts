@@ -1,4 +1,4 @@
-import { entry, TODAY } from './support/school';
+import { entry, PARENT, TODAY } from './support/school';
 import { expect, test } from './support/test';
 
 test("30 days later and with no API, every child's whole year opens", async ({ app, page }) => {
@@ -16,6 +16,37 @@ test("30 days later and with no API, every child's whole year opens", async ({ a
   await expect(app.text('70.0%')).toBeVisible();
   await app.open('/more/remarks?student=asha');
   await expect(app.text('Talked during the test.')).toBeVisible();
+});
+
+test('the download waits while the user taps, but not for the page that they open', async ({
+  app,
+  page,
+}) => {
+  await app.open('/diary/2026-10-07');
+  await app
+    .role('heading')
+    .first()
+    .evaluate((heading) => {
+      const touch = new Touch({ identifier: 1, target: heading });
+      const ground = heading.closest('#root > * > *');
+      const tap = () =>
+        ground.dispatchEvent(
+          new TouchEvent('touchend', { bubbles: true, changedTouches: [touch] }),
+        );
+      tap();
+      window.tapping = setInterval(tap, 100);
+    });
+  await app.submitSignIn(PARENT);
+  await expect(app.text('Writing about a café in Zürich')).toBeVisible();
+  await app.switchTo('Ben Rao');
+  await app.button('Today').click();
+  await expect(app.text('Halves and quarters')).toBeVisible();
+  await page.clock.runFor(3000);
+  expect(await app.storage()).not.toContain('The sh sound');
+
+  await page.evaluate(() => clearInterval(window.tapping));
+  await app.downloaded();
+  expect(await app.storage()).toContain('The sh sound');
 });
 
 test('the charts and the calendar open with no signal, though they were never opened before', async ({

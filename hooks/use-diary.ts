@@ -35,6 +35,17 @@ export function useDiary(scope: Scope): Diary | undefined {
   return diaryOf(school, year, foldedSubjects);
 }
 
+/** The diary with one date's month alone, so that other months arrive without redrawing that day. */
+export function useDiaryAround(scope: Scope, date: SchoolDate): Diary | undefined {
+  const { school } = useFamily();
+  const month = monthOf(date);
+  const timetable = useYears((years) => yearOf(years, scope).timetable);
+  const entries = useYears((years) => yearOf(years, scope).months.get(month));
+  const foldedSubjects = useFoldedSubjects(scope);
+  const months = new Map(entries && [[month, entries]]);
+  return diaryOf(school, { timetable, months }, foldedSubjects);
+}
+
 export function useDiaries(scopes: Scope[]): (Diary | undefined)[] {
   const { school } = useFamily();
   const years = useYears(useShallow((all) => scopes.map((scope) => yearOf(all, scope))));

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useDiary } from '@/hooks/use-diary';
+import { useDiaryAround } from '@/hooks/use-diary';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
 import { addDays } from '@/src/domain/calendar';
@@ -23,7 +23,7 @@ type Props = { date: SchoolDate; onTurn: (date: SchoolDate) => void };
 export function DateBar({ date, onTurn }: Props): ReactNode {
   const { school } = useFamily();
   const today = useToday();
-  const diary = useDiary(useStudent());
+  const diary = useDiaryAround(useStudent(), date);
   const [isPicking, setIsPicking] = useState(false);
   const summary = joined([
     distanceLabel(date, today),

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { DueThisDay } from '@/components/homework/DueThisDay';
 import { Body } from '@/components/layout/Body';
 import { Pending } from '@/components/ui/Pending';
-import { useDayDownload, useDiary } from '@/hooks/use-diary';
+import { useDayDownload, useDiary, useDiaryAround } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useReveal } from '@/hooks/use-reveal';
 import { useToday } from '@/hooks/use-school-time';
@@ -25,14 +25,15 @@ type Props = { date: SchoolDate; entryId?: string; onTurn: (date: SchoolDate) =>
 export const DayPage = memo(function DayPage({ date, entryId, onTurn }: Props): ReactNode {
   const student = useStudent();
   const today = useToday();
-  const diary = useDiary(student);
+  const wholeYear = useDiary(student);
+  const diary = useDiaryAround(student, date);
   const download = useDayDownload(student, date);
   const { scroller, reveal } = useReveal();
   const pending = <Pending what="the diary" error={download.error} retry={download.retry} />;
-  if (!diary) return pending;
+  if (!diary || !wholeYear) return pending;
 
   const page = diaryPage(diary, date);
-  const due = homeworkDueOn(diary, [date], today);
+  const due = homeworkDueOn(wholeYear, [date], today);
   return (
     <Body
       ref={scroller}

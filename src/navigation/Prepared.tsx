@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 import { useHasBeenOpen } from '@/hooks/use-has-been-open';
+import { betweenTaps } from '@/src/state/touches';
 
 type Props = { afterMs: number; children: ReactNode };
 
@@ -10,7 +11,8 @@ export function Prepared({ afterMs, children }: Props): ReactNode {
   const [isDue, setIsDue] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setIsDue(true)), afterMs);
+    const build = (): void => startTransition(() => setIsDue(true));
+    const timer = setTimeout(() => void betweenTaps().then(build), afterMs);
     return () => clearTimeout(timer);
   }, [afterMs]);
 

@@ -10,6 +10,7 @@ import { ToastHost } from '@/components/layout/ToastHost';
 import { launch } from '@/src/state/launch';
 import { usePreferences } from '@/src/state/preferences';
 import { queryClient } from '@/src/state/query-client';
+import { noteTouch } from '@/src/state/touches';
 import { loadFonts } from '@/src/theme/fonts';
 import { themedStyles } from '@/src/theme/themed-styles';
 import { ThemeProvider } from '@/src/theme/ThemeProvider';
@@ -20,7 +21,12 @@ const preparing = Promise.all([loadFonts(), launch()]);
 
 function Ground(): ReactNode {
   return (
-    <View style={useStyles().ground} onLayout={() => hide()}>
+    <View
+      style={useStyles().ground}
+      onLayout={() => hide()}
+      onTouchStart={noteTouch}
+      onTouchEnd={noteTouch}
+    >
       <ErrorBoundary fallback={(reset) => <CrashedScreen onRetry={reset} />}>
         <SessionGate />
       </ErrorBoundary>

@@ -1,8 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient } from '@tanstack/react-query';
 
 import { fetchResource, type Resource, type Resources } from '@/src/services/student-api';
 
 import { studentKey, type Scope, type StudentKey } from './scope';
+import { betweenTaps } from './touches';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -16,7 +17,18 @@ export function resourceQuery<Name extends Resource>(
   scope: Scope,
   name: Name,
 ): { queryKey: StudentKey; queryFn: () => Promise<Resources[Name]> } {
-  return { queryKey: studentKey(scope, name), queryFn: () => fetchResource(scope.id, name) };
+  const queryKey = studentKey(scope, name);
+  const isShown = (): boolean =>
+    Boolean(queryClient.getQueryCache().get(hashKey(queryKey))?.getObserversCount());
+  return {
+    queryKey,
+    queryFn: async () => {
+      const answer = await fetchResource(scope.id, name);
+      // Taking an answer in means storing it and drawing again.
+      await betweenTaps(isShown);
+      return answer;
+    },
+  };
 }
 
 /** Shows a write's result at once. The blank version has the next sync fetch the server's own. */
