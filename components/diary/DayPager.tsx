@@ -18,6 +18,7 @@ import { View } from '@/components/ui/base/View';
 import { inertProps, outOfSight, selfContained } from '@/components/ui/platform-props';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { addDays, daysBetween } from '@/src/domain/calendar';
+import { useSwitcher } from '@/src/state/switcher';
 import type { SchoolDate } from '@/src/types/common';
 
 type Props = {
@@ -38,12 +39,14 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
   const settledIndex = useDeferredValue(index, -Infinity);
   const settledStudent = useDeferredValue(student.id);
   const hasSettledInView = useDeferredValue(useIsFocused());
+  // Under the switcher they are let go, so that a switch has only the open page to change.
+  const isCovered = useDeferredValue(useSwitcher((switcher) => switcher.isOpen));
   const anchor = Math.abs(index - settledIndex) <= 1 ? settledIndex : index;
   const first = Math.max(Math.min(index, anchor) - 1, 0);
   const last = Math.min(Math.max(index, anchor) + 1, lastIndex);
   const indexes = Array.from({ length: last - first + 1 }, (_, i) => first + i);
   const isReady = (i: number): boolean =>
-    i === index || (settledStudent === student.id && Math.abs(i - settledIndex) <= 1);
+    i === index || (!isCovered && settledStudent === student.id && Math.abs(i - settledIndex) <= 1);
 
   const strip = useRef<ScrollView>(null);
   const position = useRef({ index: -1, isJumping: false });
