@@ -1,12 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import {
-  useDeferredValue,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   useWindowDimensions,
@@ -16,9 +8,9 @@ import {
 
 import { View } from '@/components/ui/base/View';
 import { inertProps, outOfSight, selfContained } from '@/components/ui/platform-props';
-import { useFamily, useStudent } from '@/hooks/use-family';
+import { useFamily } from '@/hooks/use-family';
+import { usePageWindow } from '@/hooks/use-page-window';
 import { addDays, daysBetween } from '@/src/domain/calendar';
-import { useSwitcher } from '@/src/state/switcher';
 import type { SchoolDate } from '@/src/types/common';
 
 type Props = {
@@ -30,23 +22,10 @@ type Props = {
 /** The year as one strip under the system's own paging. Only the open day and its neighbours exist. */
 export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
   const { academicYearStart, academicYearEnd } = useFamily().school;
-  const student = useStudent();
   const { width } = useWindowDimensions();
   const index = daysBetween(academicYearStart, date);
   const lastIndex = daysBetween(academicYearStart, academicYearEnd);
-
-  // Neighbours come and go after the open page has painted, so they never delay it.
-  const settledIndex = useDeferredValue(index, -Infinity);
-  const settledStudent = useDeferredValue(student.id);
-  const hasSettledInView = useDeferredValue(useIsFocused());
-  // Under the switcher they are let go, so that a switch has only the open page to change.
-  const isCovered = useDeferredValue(useSwitcher((switcher) => switcher.isOpen));
-  const anchor = Math.abs(index - settledIndex) <= 1 ? settledIndex : index;
-  const first = Math.max(Math.min(index, anchor) - 1, 0);
-  const last = Math.min(Math.max(index, anchor) + 1, lastIndex);
-  const indexes = Array.from({ length: last - first + 1 }, (_, i) => first + i);
-  const isReady = (i: number): boolean =>
-    i === index || (!isCovered && settledStudent === student.id && Math.abs(i - settledIndex) <= 1);
+  const pages = usePageWindow(index, lastIndex);
 
   const strip = useRef<ScrollView>(null);
   const position = useRef({ index: -1, isJumping: false });
@@ -83,24 +62,20 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
       contentOffset={contentOffset}
       contentContainerStyle={{
         width: (lastIndex + 1) * width,
-        paddingLeft: first * width,
+        paddingLeft: (pages[0]?.index ?? 0) * width,
       }}
       scrollEventThrottle={16}
       onScroll={followSwipe}
       onLayout={jumpToOpenDay}
     >
-      {indexes.map((i) => (
+      {pages.map((page) => (
         <View
-          key={i}
-          style={[
-            { width, height: '100%' },
-            selfContained,
-            i !== index && !hasSettledInView && outOfSight,
-          ]}
-          {...inertProps(i !== anchor)}
-          aria-hidden={i !== index}
+          key={page.index}
+          style={[{ width, height: '100%' }, selfContained, page.isDormant && outOfSight]}
+          {...inertProps(!page.takesInput)}
+          aria-hidden={page.index !== index}
         >
-          {isReady(i) && renderDay(addDays(academicYearStart, i))}
+          {page.isDrawn && renderDay(addDays(academicYearStart, page.index))}
         </View>
       ))}
     </ScrollView>

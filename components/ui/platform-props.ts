@@ -7,7 +7,8 @@ export function inertProps(isInert: boolean): ViewProps {
   return { 'aria-hidden': isInert };
 }
 
-/** For a screen behind the open one. Phones detach those themselves. */
+/** For a screen or page that is not in view. Phones skip those themselves. */
 export const outOfSight: ViewStyle = {};
 
+/** For a box whose size does not depend on what is in it. Only a browser needs telling. */
 export const selfContained: ViewStyle = {};

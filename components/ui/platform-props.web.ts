@@ -5,5 +5,5 @@ export function inertProps(isInert: boolean): object {
 /** Out of the keyboard's reach and not painted, but with its layout kept for a quick return. */
 export const outOfSight = { contentVisibility: 'hidden' };
 
-/** For a box whose size does not depend on what is in it, so that a change there stays there. */
+/** A change inside the box lays out nothing outside it. */
 export const selfContained = { contain: 'strict' };

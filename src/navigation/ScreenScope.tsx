@@ -59,4 +59,4 @@ export function ScreenScope({ children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, pointerEvents: 'auto' } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

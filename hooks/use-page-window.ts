@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+
+import { useSwitcher } from '@/src/state/switcher';
+
+import { useStudent } from './use-family';
+
+export type PageSlot = {
+  index: number;
+  /** False while it only holds the page's place. */
+  isDrawn: boolean;
+  /** True for a neighbour that need not be painted yet. */
+  isDormant: boolean;
+  takesInput: boolean;
+};
+
+/** The open page and its neighbours. They follow it after the paint, so that they never delay it. */
+export function usePageWindow(open: number, lastIndex: number): PageSlot[] {
+  const student = useStudent();
+  const settled = useDeferredValue(open, -Infinity);
+  const isSameStudent = useDeferredValue(student.id) === student.id;
+  const isInView = useDeferredValue(useIsFocused());
+  // Under the switcher the neighbours are let go, so that a switch has only one page to change.
+  const isCovered = useDeferredValue(useSwitcher((switcher) => switcher.isOpen));
+
+  const anchor = Math.abs(open - settled) <= 1 ? settled : open;
+  const first = Math.max(Math.min(open, anchor) - 1, 0);
+  const last = Math.min(Math.max(open, anchor) + 1, lastIndex);
+  const hasNeighbours = isSameStudent && !isCovered;
+  return Array.from({ length: last - first + 1 }, (_, i) => first + i).map((index) => ({
+    index,
+    isDrawn: index === open || (hasNeighbours && Math.abs(index - settled) <= 1),
+    isDormant: index !== open && !isInView,
+    takesInput: index === anchor,
+  }));
+}
