@@ -7,7 +7,7 @@ import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 
 import { NoticeBanner } from '@/components/layout/NoticeBanner';
 import { SiblingSwitcher } from '@/components/students/SiblingSwitcher';
-import { betweenTaps } from '@/src/state/touches';
+import { whenUndisturbed } from '@/src/state/touches';
 import { useTheme, type Theme } from '@/src/theme/theme';
 
 import { linking } from './links';
@@ -39,10 +39,7 @@ export function AppNavigation(): ReactNode {
   const theme = useDeferredValue(useTheme());
   const [isReady, setIsReady] = useState(false);
 
-  useEffect(() => {
-    const timer = setTimeout(() => void betweenTaps().then(preloadHeavyParts), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => whenUndisturbed(preloadHeavyParts, PRELOAD_DELAY_MS), []);
 
   return (
     <NavigationContainer

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 import { useHasBeenOpen } from '@/hooks/use-has-been-open';
-import { betweenTaps } from '@/src/state/touches';
+import { whenUndisturbed } from '@/src/state/touches';
 
 type Props = { afterMs: number; children: ReactNode };
 
@@ -12,8 +12,7 @@ export function Prepared({ afterMs, children }: Props): ReactNode {
 
   useEffect(() => {
     const build = (): void => startTransition(() => setIsDue(true));
-    const timer = setTimeout(() => void betweenTaps().then(build), afterMs);
-    return () => clearTimeout(timer);
+    return whenUndisturbed(build, afterMs);
   }, [afterMs]);
 
   return hasBeenOpen || isDue ? children : null;

@@ -16,3 +16,9 @@ export async function betweenTaps(isNeeded = (): boolean => false): Promise<void
     await new Promise((resolve) => setTimeout(resolve, RECHECK_MS));
   }
 }
+
+/** Runs the work in the first pause between taps after a delay. The result calls off the delay. */
+export function whenUndisturbed(work: () => void, afterMs: number): () => void {
+  const timer = setTimeout(() => void betweenTaps().then(work), afterMs);
+  return () => clearTimeout(timer);
+}
