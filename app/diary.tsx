@@ -10,7 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
-import { useSchedule } from '@/hooks/use-diary';
+import { useDiaryAround } from '@/hooks/use-diary';
 import { useDiaryDate } from '@/hooks/use-diary-date';
 import { useStudent } from '@/hooks/use-family';
 import { useQuickParams } from '@/hooks/use-quick-params';
@@ -29,7 +29,6 @@ type Props = NativeStackScreenProps<DiaryStackParams, 'Diary'>;
 export function DiaryScreen({ navigation, route }: Props): ReactNode {
   const styles = useStyles();
   const student = useStudent();
-  const { data: schedule } = useSchedule(student);
   const [params, setParams] = useQuickParams(route.params, navigation.setParams);
   const entryId = params?.entry;
 
@@ -38,11 +37,12 @@ export function DiaryScreen({ navigation, route }: Props): ReactNode {
     announce(day ? fullDate(day) : 'Back to today');
   };
   const { date, isHome, explanation } = useDiaryDate(params?.date, turnTo);
+  const diary = useDiaryAround(student, date);
 
   return (
     <Screen
       title="Diary"
-      eyebrow={classLabel((schedule && classOn(schedule, date)) ?? student)}
+      eyebrow={classLabel((diary && classOn(diary, date)) ?? student)}
       actions={
         <>
           <IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />
