@@ -3,21 +3,22 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
-// Imports point down this list, never up.
-const LAYERS = [
-  'src/navigation',
+// Imports point down these lists, never up.
+const APP_LAYERS = [
+  'navigation',
   'app',
   'components',
   'hooks',
   'src/state',
   'src/services',
   'src/theme',
-  'src/domain',
-  'src/types',
 ];
+const CORE_LAYERS = ['core/rules', 'core/schedule', 'core/text', 'core/api'];
+const LAYERS = [...APP_LAYERS, ...CORE_LAYERS];
 const zones = [
   ...LAYERS.map((target, i) => ({ target, from: ['server', ...LAYERS.slice(0, i)] })),
-  { target: 'server', from: LAYERS.slice(0, -2) },
+  { target: 'server', from: APP_LAYERS },
+  { target: 'core', from: ['server', ...APP_LAYERS] },
 ];
 
 const COLOUR =
@@ -39,12 +40,26 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{app,components,hooks,src}/**/*.{ts,tsx}'],
+    files: ['{navigation,app,components,hooks,src}/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'src/theme/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
         { selector: `Literal[value=${COLOUR}]`, message: 'Colours live in src/theme.' },
+      ],
+    },
+  },
+  {
+    files: ['core/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(node:|@?react|@?expo)', message: 'core/ has no React and no I/O.' },
+          ],
+        },
       ],
     },
   },

@@ -5,9 +5,9 @@ function project(platform) {
   const [babel, options] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
-    roots: ['<rootDir>/app', '<rootDir>/src'],
+    roots: ['app', 'components', 'src', 'e2e'].map((folder) => `<rootDir>/${folder}`),
     testMatch: ['**/*.phone.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/e2e/phone/native-modules.ts'],
     // Node's axios, so that the app talks to a real server.
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
     transform: {

@@ -6,7 +6,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    include: ['server/**/*.test.ts', 'src/**/*.test.ts'],
+    include: ['{core,scripts,server,src}/**/*.test.ts'],
     exclude: ['**/*.phone.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

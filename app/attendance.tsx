@@ -9,10 +9,10 @@ import { View } from '@/components/ui/base/View';
 import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Pending';
+import type { AttendanceStatus } from '@/core/api/attendance';
 import { useStudent } from '@/hooks/use-family';
 import { useResource } from '@/hooks/use-resource';
 import { space } from '@/src/theme/spacing';
-import type { AttendanceStatus } from '@/src/types/attendance';
 
 const FILTERS: Option<AttendanceStatus | undefined>[] = [
   { value: undefined, label: 'All' },

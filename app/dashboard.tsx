@@ -9,11 +9,11 @@ import { Tiles } from '@/components/dashboard/Tile';
 import { Body } from '@/components/layout/Body';
 import { Screen } from '@/components/layout/Screen';
 import { StudentCard } from '@/components/students/StudentCard';
+import { greeting } from '@/core/schedule/clock';
+import type { TabParams } from '@/hooks/routes';
 import { useFamily } from '@/hooks/use-family';
 import { useNow } from '@/hooks/use-school-time';
-import { greeting } from '@/src/domain/clock';
 import { showToast } from '@/src/state/toasts';
-import type { TabParams } from '@/src/types/navigation';
 
 type Props = BottomTabScreenProps<TabParams, 'Dashboard'>;
 

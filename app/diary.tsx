@@ -10,19 +10,19 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
+import type { SchoolDate } from '@/core/api/common';
+import { fullDate } from '@/core/rules/date-labels';
+import { classLabel } from '@/core/rules/siblings';
+import { classOn } from '@/core/schedule/timetable';
+import type { DiaryStackParams } from '@/hooks/routes';
 import { useDiaryAround } from '@/hooks/use-diary';
 import { useDiaryDate } from '@/hooks/use-diary-date';
 import { useStudent } from '@/hooks/use-family';
 import { useQuickParams } from '@/hooks/use-quick-params';
-import { fullDate } from '@/src/domain/date-labels';
-import { classLabel } from '@/src/domain/siblings';
-import { classOn } from '@/src/domain/timetable';
 import { announce } from '@/src/services/announce';
 import { softShadow } from '@/src/theme/shadows';
 import { space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
-import type { SchoolDate } from '@/src/types/common';
-import type { DiaryStackParams } from '@/src/types/navigation';
 
 type Props = NativeStackScreenProps<DiaryStackParams, 'Diary'>;
 

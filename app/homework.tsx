@@ -4,10 +4,10 @@ import { useEffect, type ReactNode } from 'react';
 import { HomeworkList } from '@/components/homework/HomeworkList';
 import { Screen } from '@/components/layout/Screen';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import type { DiaryStackParams } from '@/hooks/routes';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useHomeworkToDo } from '@/hooks/use-homework';
 import { chooseStudent, usePreferences } from '@/src/state/preferences';
-import type { DiaryStackParams } from '@/src/types/navigation';
 
 type Props = NativeStackScreenProps<DiaryStackParams, 'Homework'>;
 

@@ -8,13 +8,13 @@ import { CategoryTag, RemarkByline } from '@/components/remarks/RemarkParts';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { SchoolText } from '@/components/ui/SchoolText';
+import type { MoreStackParams } from '@/hooks/routes';
 import { useStudent } from '@/hooks/use-family';
 import { useItemScreen } from '@/hooks/use-item-screen';
 import { useUnreadTest } from '@/hooks/use-remarks';
 import { useResource } from '@/hooks/use-resource';
 import { noteRead } from '@/src/state/remark-reads';
 import { refreshStudent } from '@/src/state/sync';
-import type { MoreStackParams } from '@/src/types/navigation';
 
 type Props = NativeStackScreenProps<MoreStackParams, 'Remark'>;
 

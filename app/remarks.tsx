@@ -7,10 +7,10 @@ import { RemarksTabs } from '@/components/remarks/RemarksTabs';
 import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Pending';
+import type { RemarkCategory } from '@/core/api/remarks';
+import { joined } from '@/core/text/text';
 import { useStudent } from '@/hooks/use-family';
 import { useResource } from '@/hooks/use-resource';
-import { joined } from '@/src/domain/text';
-import type { RemarkCategory } from '@/src/types/remarks';
 
 const FILTERS: Option<RemarkCategory | undefined>[] = [
   { value: undefined, label: 'All' },

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { KeyboardSpace } from '@/components/layout/KeyboardSpace';
 import { Screen } from '@/components/layout/Screen';
 import { RequestForm } from '@/components/requests/RequestForm';
+import type { MoreStackParams } from '@/hooks/routes';
 import { useStudent } from '@/hooks/use-family';
-import type { MoreStackParams } from '@/src/types/navigation';
 
 type Props = NativeStackScreenProps<MoreStackParams, 'NewRequest'>;
 

@@ -5,10 +5,10 @@ import { KeyboardSpace } from '@/components/layout/KeyboardSpace';
 import { MissingItem } from '@/components/layout/MissingItem';
 import { Screen } from '@/components/layout/Screen';
 import { RequestThread } from '@/components/requests/RequestThread';
+import type { MoreStackParams } from '@/hooks/routes';
 import { useStudent } from '@/hooks/use-family';
 import { useItemScreen } from '@/hooks/use-item-screen';
 import { useResource } from '@/hooks/use-resource';
-import type { MoreStackParams } from '@/src/types/navigation';
 
 type Props = NativeStackScreenProps<MoreStackParams, 'Request'>;
 

@@ -10,11 +10,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
+import { searchDiary, writtenSubjects } from '@/core/rules/search';
+import { counted } from '@/core/text/text';
 import { useDayDownload, useHasWholeYear, useYear } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
-import { searchDiary, writtenSubjects } from '@/src/domain/search';
-import { counted } from '@/src/domain/text';
 import { setSearchText, useSearchText } from '@/src/state/search';
 
 export function SearchScreen(): ReactNode {

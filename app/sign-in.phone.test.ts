@@ -1,5 +1,5 @@
+import { http, phoneForEachTest } from '@/e2e/phone/phone';
 import { PARENT } from '@/e2e/support/school';
-import { http, phoneForEachTest } from '@/src/testing/phone';
 
 const phone = phoneForEachTest();
 

@@ -1,4 +1,4 @@
-import { phoneForEachTest } from '@/src/testing/phone';
+import { phoneForEachTest } from '@/e2e/phone/phone';
 
 const phone = phoneForEachTest();
 

@@ -11,14 +11,14 @@ import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { Pending } from '@/components/ui/Pending';
 import { Segmented } from '@/components/ui/Segmented';
+import type { SchoolDate } from '@/core/api/common';
+import { longDate } from '@/core/rules/date-labels';
+import { isInYear, isSchoolDate, nearestInYear } from '@/core/schedule/calendar';
+import { isSchoolDay, nextSchoolDay } from '@/core/schedule/timetable';
+import type { TabParams } from '@/hooks/routes';
 import { useSchedule } from '@/hooks/use-diary';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
-import { isInYear, isSchoolDate, nearestInYear } from '@/src/domain/calendar';
-import { longDate } from '@/src/domain/date-labels';
-import { isSchoolDay, nextSchoolDay } from '@/src/domain/timetable';
-import type { SchoolDate } from '@/src/types/common';
-import type { TabParams } from '@/src/types/navigation';
 
 const VIEWS = [
   { value: 'day', label: 'Day' },

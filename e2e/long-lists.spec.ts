@@ -1,4 +1,4 @@
-import { addDays, datesBetween, weekdayOf } from '@/src/domain/calendar';
+import { addDays, datesBetween, weekdayOf } from '@/core/schedule/calendar';
 
 import { TODAY } from './support/school';
 import { expect, test } from './support/test';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { isInYear, isSchoolDate, nearestInYear } from '@/src/domain/calendar';
-import { fullDate } from '@/src/domain/date-labels';
+import type { SchoolDate } from '@/core/api/common';
+import { fullDate } from '@/core/rules/date-labels';
+import { isInYear, isSchoolDate, nearestInYear } from '@/core/schedule/calendar';
 import { showToast } from '@/src/state/toasts';
-import type { SchoolDate } from '@/src/types/common';
 
 import { useFamily } from './use-family';
 import { useToday } from './use-school-time';

@@ -1,13 +1,13 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { monthOf, monthsOfYear, nearestInYear } from '@/src/domain/calendar';
-import type { Diary } from '@/src/domain/diary';
-import type { Schedule } from '@/src/domain/timetable';
+import type { SchoolDate } from '@/core/api/common';
+import type { Diary } from '@/core/rules/diary';
+import { monthOf, monthsOfYear, nearestInYear } from '@/core/schedule/calendar';
+import type { Schedule } from '@/core/schedule/timetable';
 import { monthResource } from '@/src/services/student-api';
 import { marksOf, useMarks } from '@/src/state/marks';
 import type { Scope } from '@/src/state/scope';
 import { diaryOf, useYears, yearOf, type Year } from '@/src/state/years';
-import type { SchoolDate } from '@/src/types/common';
 
 import { useFamily } from './use-family';
 import { useResource, type Loadable } from './use-resource';

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-import { activeAmong } from '@/src/domain/siblings';
+import { activeAmong } from '@/core/rules/siblings';
 import type { Family, LinkedStudent } from '@/src/state/family';
 import { usePreferences } from '@/src/state/preferences';
 

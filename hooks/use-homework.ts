@@ -1,6 +1,4 @@
-import { monthOf, nearestInYear } from '@/src/domain/calendar';
-import type { SchoolTime } from '@/src/domain/clock';
-import type { Diary } from '@/src/domain/diary';
+import type { Diary } from '@/core/rules/diary';
 import {
   homeworkCount,
   listedHomework,
@@ -9,7 +7,9 @@ import {
   type HomeworkCount,
   type TickState,
   type Ticks,
-} from '@/src/domain/homework';
+} from '@/core/rules/homework';
+import { monthOf, nearestInYear } from '@/core/schedule/calendar';
+import type { SchoolTime } from '@/core/schedule/clock';
 import type { LinkedStudent } from '@/src/state/family';
 import { marksOf, useMarks } from '@/src/state/marks';
 import type { Scope } from '@/src/state/scope';

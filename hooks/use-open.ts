@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import { use } from 'react';
 
-import type { DiaryStackParams, MoreStackParams, TabParams } from '@/src/types/navigation';
+import type { DiaryStackParams, MoreStackParams, TabParams } from './routes';
 
 export type Open = {
   tab: <Name extends 'Timetable' | 'Attendance'>(name: Name, params?: TabParams[Name]) => void;

@@ -1,6 +1,6 @@
+import type { Remark } from '@/core/api/remarks';
 import { useUnsentReads } from '@/src/state/remark-reads';
 import { scopeKey, type Scope } from '@/src/state/scope';
-import type { Remark } from '@/src/types/remarks';
 
 import { useResource } from './use-resource';
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import type { NewRequest, RemarkRequest } from '@/core/api/requests';
 import { failureCode, failureMessage } from '@/src/services/failure';
 import { createRequest, deleteRequest, sendFollowUp } from '@/src/services/requests-api';
 import {
@@ -15,7 +16,6 @@ import { amendResource, queryClient } from '@/src/state/query-client';
 import type { Scope } from '@/src/state/scope';
 import { refreshStudent } from '@/src/state/sync';
 import { dismissToast, showToast } from '@/src/state/toasts';
-import type { NewRequest, RemarkRequest } from '@/src/types/requests';
 
 /** Puts a request at the top of the cached list, or with no replacement takes it out. */
 function replaceRequest(scope: Scope, id: string, replacement?: RemarkRequest): Promise<void> {

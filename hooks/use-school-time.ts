@@ -1,6 +1,6 @@
-import { schoolTime, type SchoolTime } from '@/src/domain/clock';
+import type { SchoolDate } from '@/core/api/common';
+import { schoolTime, type SchoolTime } from '@/core/schedule/clock';
 import { useClock } from '@/src/state/clock';
-import type { SchoolDate } from '@/src/types/common';
 
 import { useFamily } from './use-family';
 

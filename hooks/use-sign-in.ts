@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import type { SignIn } from '@/core/api/profile';
 import { signInWithPassword } from '@/src/services/auth-api';
 import { Failure, failureCode, failureMessage } from '@/src/services/failure';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@/src/services/google-sign-in';
 import { useAccess } from '@/src/state/family';
 import { startSession } from '@/src/state/session';
-import type { SignIn } from '@/src/types/profile';
 
 type SignInControls = {
   withPassword: (email: string, password: string) => void;

@@ -6,7 +6,7 @@ import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
 import { filesIn } from './files';
 
-const WEB_FOLDERS = ['app', 'assets', 'components', 'hooks', 'public', 'src'];
+const WEB_FOLDERS = ['app', 'assets', 'components', 'core', 'hooks', 'navigation', 'public', 'src'];
 const WEB_FILES = [
   'app.json',
   'babel.config.js',

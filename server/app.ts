@@ -2,21 +2,21 @@ import Fastify, { LogController } from 'fastify';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
-import { ApiError } from './api-error';
 import type { Database } from './db/database';
-import { startHousekeeping } from './housekeeping';
+import { startHousekeeping } from './db/housekeeping';
+import { MINUTE_MS, realClock } from './db/time';
+import type { Clock } from './db/time';
 import type { Api } from './http/api';
+import { ApiError } from './http/api-error';
 import { sendError } from './http/errors';
 import { loggerOptions } from './http/logging';
 import type { LoggerSetting } from './http/logging';
+import type { Services } from './http/services';
 import { closeConnectionsOnShutdown } from './http/shutdown';
 import { serveWeb } from './http/web';
 import { RecordsCache } from './reads/cache';
 import { apiRoutes } from './routes/all';
 import type { GoogleRouteOptions } from './routes/google';
-import type { Services } from './services';
-import { MINUTE_MS, realClock } from './time';
-import type { Clock } from './time';
 
 export type AppOptions = GoogleRouteOptions & {
   /** The caller closes it, after the application. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { AttendanceRecord } from '@/src/types/attendance';
+import type { AttendanceRecord } from '@/core/api/attendance';
 
 import { MonthlyBars } from './MonthlyBars';
 import { StatusDoughnut } from './StatusDoughnut';

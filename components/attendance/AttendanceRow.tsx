@@ -5,11 +5,11 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import type { AttendanceRecord } from '@/core/api/attendance';
+import { longDate } from '@/core/rules/date-labels';
+import { capitalised } from '@/core/text/text';
 import { useOpen } from '@/hooks/use-open';
-import { longDate } from '@/src/domain/date-labels';
-import { capitalised } from '@/src/domain/text';
 import { radius, space } from '@/src/theme/spacing';
-import type { AttendanceRecord } from '@/src/types/attendance';
 
 import { STATUS_TONES } from './status-tones';
 

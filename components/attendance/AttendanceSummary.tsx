@@ -5,13 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import type { AttendanceRecord } from '@/core/api/attendance';
+import { percentLabel, standing } from '@/core/rules/attendance';
 import { useFamily } from '@/hooks/use-family';
 import { useHasBeenOpen } from '@/hooks/use-has-been-open';
-import { percentLabel, standing } from '@/src/domain/attendance';
 import { space } from '@/src/theme/spacing';
 import { useTheme } from '@/src/theme/theme';
 import { themedStyles } from '@/src/theme/themed-styles';
-import type { AttendanceRecord } from '@/src/types/attendance';
 
 import { AttendanceCharts } from './charts';
 import { StandingTag, standingTone } from './StandingTag';

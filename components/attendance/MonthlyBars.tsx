@@ -7,12 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { inertProps } from '@/components/ui/platform-props';
 import { Text } from '@/components/ui/Text';
-import { monthlyStanding, percentLabel } from '@/src/domain/attendance';
-import { monthLabel } from '@/src/domain/date-labels';
+import type { AttendanceRecord } from '@/core/api/attendance';
+import { monthlyStanding, percentLabel } from '@/core/rules/attendance';
+import { monthLabel } from '@/core/rules/date-labels';
 import { COLUMN_WIDTH, GUTTER, space } from '@/src/theme/spacing';
 import { useTheme } from '@/src/theme/theme';
 import { typography } from '@/src/theme/typography';
-import type { AttendanceRecord } from '@/src/types/attendance';
 
 import { standingTone } from './StandingTag';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Tag } from '@/components/ui/Tag';
-import type { Standing } from '@/src/domain/attendance';
+import type { Standing } from '@/core/rules/attendance';
 
 type Props = { standing: Standing | undefined };
 

@@ -7,12 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { tally } from '@/src/domain/attendance';
-import { capitalised } from '@/src/domain/text';
+import type { AttendanceRecord } from '@/core/api/attendance';
+import { tally } from '@/core/rules/attendance';
+import { capitalised } from '@/core/text/text';
 import { space } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';
 import { useTheme } from '@/src/theme/theme';
-import type { AttendanceRecord } from '@/src/types/attendance';
 
 // The warning colour for text is too close to red to be a slice beside it.
 const FILLS = { present: 'good', absent: 'bad', late: 'warningFill', excused: 'info' } as const;

@@ -1,5 +1,5 @@
+import type { AttendanceStatus } from '@/core/api/attendance';
 import type { Tone } from '@/src/theme/colors';
-import type { AttendanceStatus } from '@/src/types/attendance';
 
 export const STATUS_TONES: Record<AttendanceStatus, Tone> = {
   present: 'good',

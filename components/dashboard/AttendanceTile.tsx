@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { StandingTag, standingTone } from '@/components/attendance/StandingTag';
 import { Tag } from '@/components/ui/Tag';
+import { percentLabel, standing } from '@/core/rules/attendance';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
 import { useResource } from '@/hooks/use-resource';
-import { percentLabel, standing } from '@/src/domain/attendance';
 
 import { Tile } from './Tile';
 

@@ -6,12 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
+import { shortDate } from '@/core/rules/date-labels';
+import { upcomingSchoolDay } from '@/core/schedule/timetable';
 import { useSchedule } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
 import { useNow } from '@/hooks/use-school-time';
-import { shortDate } from '@/src/domain/date-labels';
-import { upcomingSchoolDay } from '@/src/domain/timetable';
 import { space } from '@/src/theme/spacing';
 
 export function LessonsCard(): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { STATUS_TONES } from '@/components/attendance/status-tones';
 import { Note } from '@/components/ui/Note';
+import type { SchoolDate } from '@/core/api/common';
 import { useStudent } from '@/hooks/use-family';
 import { useResource } from '@/hooks/use-resource';
-import type { SchoolDate } from '@/src/types/common';
 
 type Props = { date: SchoolDate };
 

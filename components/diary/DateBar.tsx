@@ -6,15 +6,15 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { SchoolDate } from '@/core/api/common';
+import { distanceLabel, fullDate, longDate } from '@/core/rules/date-labels';
+import { diaryPage, progressLabel } from '@/core/rules/diary';
+import { addDays } from '@/core/schedule/calendar';
+import { joined } from '@/core/text/text';
 import { useDiaryAround } from '@/hooks/use-diary';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
-import { addDays } from '@/src/domain/calendar';
-import { distanceLabel, fullDate, longDate } from '@/src/domain/date-labels';
-import { diaryPage, progressLabel } from '@/src/domain/diary';
-import { joined } from '@/src/domain/text';
 import { row, space } from '@/src/theme/spacing';
-import type { SchoolDate } from '@/src/types/common';
 
 import { DatePicker } from './DatePicker';
 

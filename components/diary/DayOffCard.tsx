@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { shortDate } from '@/src/domain/date-labels';
-import { holidayOn, nextSchoolDay, type Schedule } from '@/src/domain/timetable';
+import type { SchoolDate } from '@/core/api/common';
+import { shortDate } from '@/core/rules/date-labels';
+import { holidayOn, nextSchoolDay, type Schedule } from '@/core/schedule/timetable';
 import { space } from '@/src/theme/spacing';
-import type { SchoolDate } from '@/src/types/common';
 
 type Props = { schedule: Schedule; date: SchoolDate; onTurn: (date: SchoolDate) => void };
 

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { DueThisDay } from '@/components/homework/DueThisDay';
 import { Body } from '@/components/layout/Body';
 import { Pending } from '@/components/ui/Pending';
+import type { SchoolDate } from '@/core/api/common';
+import { diaryPage } from '@/core/rules/diary';
+import { homeworkDueOn } from '@/core/rules/homework';
 import { useDayDownload, useDiary, useDiaryAround } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useReveal } from '@/hooks/use-reveal';
 import { useToday } from '@/hooks/use-school-time';
-import { diaryPage } from '@/src/domain/diary';
-import { homeworkDueOn } from '@/src/domain/homework';
-import type { SchoolDate } from '@/src/types/common';
 
 import { AbsenceNote } from './AbsenceNote';
 import { DayOffCard } from './DayOffCard';

@@ -8,10 +8,10 @@ import {
 
 import { View } from '@/components/ui/base/View';
 import { inertProps, outOfSight, selfContained } from '@/components/ui/platform-props';
+import type { SchoolDate } from '@/core/api/common';
+import { addDays, daysBetween } from '@/core/schedule/calendar';
 import { useFamily } from '@/hooks/use-family';
 import { usePageWindow } from '@/hooks/use-page-window';
-import { addDays, daysBetween } from '@/src/domain/calendar';
-import type { SchoolDate } from '@/src/types/common';
 
 type Props = {
   date: SchoolDate;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BellTag } from '@/components/timetable/BellTag';
 import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
-import { spokenPeriod, type BellState, type Period } from '@/src/domain/timetable';
+import { spokenPeriod, type BellState, type Period } from '@/core/schedule/timetable';
 import { space } from '@/src/theme/spacing';
 
 type Props = { period?: Period; subject: string; teacher?: string; bell?: BellState };

@@ -5,9 +5,9 @@ import { HomeworkNote } from '@/components/homework/HomeworkNote';
 import { View } from '@/components/ui/base/View';
 import { SchoolText } from '@/components/ui/SchoolText';
 import { Text } from '@/components/ui/Text';
-import { substituteOf, taughtBy, type Lesson } from '@/src/domain/diary';
-import { hasHomework } from '@/src/domain/homework';
-import type { BellState, Period } from '@/src/domain/timetable';
+import { substituteOf, taughtBy, type Lesson } from '@/core/rules/diary';
+import { hasHomework } from '@/core/rules/homework';
+import type { BellState, Period } from '@/core/schedule/timetable';
 import { space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 

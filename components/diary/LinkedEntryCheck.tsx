@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
+import type { SchoolDate } from '@/core/api/common';
+import { monthOf } from '@/core/schedule/calendar';
 import { useYear } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useMissingItem } from '@/hooks/use-missing-item';
-import { monthOf } from '@/src/domain/calendar';
 import { showToast } from '@/src/state/toasts';
-import type { SchoolDate } from '@/src/types/common';
 
 function Missing(): null {
   useMissingItem(useStudent(), () => showToast('That entry is no longer in the diary.'));

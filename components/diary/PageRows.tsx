@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { unwrittenLabel, type DiaryPage } from '@/core/rules/diary';
+import { bellStates, type Schedule } from '@/core/schedule/timetable';
 import { useNow } from '@/hooks/use-school-time';
-import { unwrittenLabel, type DiaryPage } from '@/src/domain/diary';
-import { bellStates, type Schedule } from '@/src/domain/timetable';
 
 import { LessonView } from './LessonView';
 import { PaperRow } from './Paper';

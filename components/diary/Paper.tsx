@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
-import type { Period } from '@/src/domain/timetable';
+import type { Period } from '@/core/schedule/timetable';
 import { softShadow } from '@/src/theme/shadows';
 import { radius, row, space } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';

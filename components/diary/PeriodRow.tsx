@@ -2,9 +2,9 @@ import { use, type ReactNode } from 'react';
 
 import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
-import type { PagePeriod } from '@/src/domain/diary';
-import { canFold, subjectLine, subjectsOf, type BellState } from '@/src/domain/timetable';
-import type { Slot } from '@/src/types/timetable';
+import type { Slot } from '@/core/api/timetable';
+import type { PagePeriod } from '@/core/rules/diary';
+import { canFold, subjectLine, subjectsOf, type BellState } from '@/core/schedule/timetable';
 
 import { EntryTargetContext } from './entry-target';
 import { LessonHeading } from './LessonHeading';

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import type { Entry } from '@/core/api/diary';
+import { shortDate } from '@/core/rules/date-labels';
+import { subjectOf } from '@/core/rules/diary';
+import { hasHomework } from '@/core/rules/homework';
+import { excerpt } from '@/core/rules/search';
 import { useOpen } from '@/hooks/use-open';
-import { shortDate } from '@/src/domain/date-labels';
-import { subjectOf } from '@/src/domain/diary';
-import { hasHomework } from '@/src/domain/homework';
-import { excerpt } from '@/src/domain/search';
-import type { Entry } from '@/src/types/diary';
 
 type Props = { entry: Entry; query: string };
 

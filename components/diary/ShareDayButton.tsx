@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import type { DiaryPage } from '@/core/rules/diary';
+import type { Homework } from '@/core/rules/homework';
+import { pageAsText } from '@/core/rules/share';
 import { useStudent } from '@/hooks/use-family';
-import type { DiaryPage } from '@/src/domain/diary';
-import type { Homework } from '@/src/domain/homework';
-import { pageAsText } from '@/src/domain/share';
 import { shareText } from '@/src/services/share-text';
 import { showToast } from '@/src/state/toasts';
 

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { SchoolDate } from '@/core/api/common';
+import { dayOfMonth, longDate, shortWeekday } from '@/core/rules/date-labels';
+import { homeworkDueOn } from '@/core/rules/homework';
+import { isInYear, weekOf } from '@/core/schedule/calendar';
+import { isSchoolDay } from '@/core/schedule/timetable';
+import { joined } from '@/core/text/text';
 import { useDiary } from '@/hooks/use-diary';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
-import { isInYear, weekOf } from '@/src/domain/calendar';
-import { dayOfMonth, longDate, shortWeekday } from '@/src/domain/date-labels';
-import { homeworkDueOn } from '@/src/domain/homework';
-import { joined } from '@/src/domain/text';
-import { isSchoolDay } from '@/src/domain/timetable';
 import { radius } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
-import type { SchoolDate } from '@/src/types/common';
 
 type DayProps = {
   date: SchoolDate;

@@ -1,6 +1,6 @@
-import { nearestInYear, type AcademicYear } from '@/src/domain/calendar';
-import { dateOfLocal, localNoon } from '@/src/domain/date-labels';
-import type { SchoolDate } from '@/src/types/common';
+import type { SchoolDate } from '@/core/api/common';
+import { dateOfLocal, localNoon } from '@/core/rules/date-labels';
+import { nearestInYear, type AcademicYear } from '@/core/schedule/calendar';
 
 /** The picker is open while it is mounted. */
 export type DatePickerProps = {

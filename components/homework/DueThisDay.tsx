@@ -5,11 +5,11 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { subjectOf } from '@/core/rules/diary';
+import { tickState, type Homework } from '@/core/rules/homework';
+import { distinct } from '@/core/text/text';
 import { useStudent } from '@/hooks/use-family';
 import { useTicks } from '@/hooks/use-homework';
-import { subjectOf } from '@/src/domain/diary';
-import { tickState, type Homework } from '@/src/domain/homework';
-import { distinct } from '@/src/domain/text';
 import { space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 

@@ -9,11 +9,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Label } from '@/components/ui/Label';
 import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
+import { groupHomework } from '@/core/rules/homework';
 import { useDayDownload, useHasWholeYear } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useListedHomework, type ChildsHomework } from '@/hooks/use-homework';
 import { useToday } from '@/hooks/use-school-time';
-import { groupHomework } from '@/src/domain/homework';
 import type { LinkedStudent } from '@/src/state/family';
 
 import { HomeworkRows } from './HomeworkRows';

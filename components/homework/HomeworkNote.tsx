@@ -5,10 +5,10 @@ import { Row } from '@/components/ui/Row';
 import { SchoolText } from '@/components/ui/SchoolText';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import { dueLabel, homeworkName, type Homework } from '@/core/rules/homework';
 import { useStudent } from '@/hooks/use-family';
 import { useTickState } from '@/hooks/use-homework';
 import { useToday } from '@/hooks/use-school-time';
-import { dueLabel, homeworkName, type Homework } from '@/src/domain/homework';
 import { space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 

@@ -8,13 +8,13 @@ import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { relativeDay } from '@/core/rules/date-labels';
+import { subjectOf } from '@/core/rules/diary';
+import { dueLabel, homeworkName } from '@/core/rules/homework';
+import { joined } from '@/core/text/text';
 import { useTickState, type ChildsHomework } from '@/hooks/use-homework';
 import { useOpen } from '@/hooks/use-open';
 import { useToday } from '@/hooks/use-school-time';
-import { relativeDay } from '@/src/domain/date-labels';
-import { subjectOf } from '@/src/domain/diary';
-import { dueLabel, homeworkName } from '@/src/domain/homework';
-import { joined } from '@/src/domain/text';
 import { row, space } from '@/src/theme/spacing';
 
 import { TickBox } from './TickBox';

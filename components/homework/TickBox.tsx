@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from '@/components/ui/base/View';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Homework } from '@/src/domain/homework';
+import type { Homework } from '@/core/rules/homework';
 import { lightTap } from '@/src/services/haptics';
 import { toggleTick } from '@/src/state/marks';
 import type { Scope } from '@/src/state/scope';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Note } from '@/components/ui/Note';
+import { momentLabel } from '@/core/rules/date-labels';
+import { schoolTime } from '@/core/schedule/clock';
 import { useTrouble } from '@/hooks/use-connection';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
-import { schoolTime } from '@/src/domain/clock';
-import { momentLabel } from '@/src/domain/date-labels';
 
 export function ConnectionBar(): ReactNode {
   const { utcOffsets } = useFamily().school;

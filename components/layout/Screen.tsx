@@ -7,8 +7,8 @@ import { View } from '@/components/ui/base/View';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Title } from '@/components/ui/Title';
+import { classLabel } from '@/core/rules/siblings';
 import { useFamily, useStudent } from '@/hooks/use-family';
-import { classLabel } from '@/src/domain/siblings';
 import { column, GUTTER, space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 

@@ -5,9 +5,9 @@ import { View } from '@/components/ui/base/View';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { TabParams } from '@/hooks/routes';
 import { column, radius } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
-import type { TabParams } from '@/src/types/navigation';
 
 const TABS = {
   Dashboard: { label: 'Dashboard', icon: 'home' },

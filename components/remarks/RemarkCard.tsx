@@ -6,11 +6,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Rule } from '@/components/ui/Rule';
 import { Text } from '@/components/ui/Text';
+import type { Remark } from '@/core/api/remarks';
 import { useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
 import { useUnreadTest } from '@/hooks/use-remarks';
 import { space } from '@/src/theme/spacing';
-import type { Remark } from '@/src/types/remarks';
 
 import { CategoryTag, RemarkByline } from './RemarkParts';
 

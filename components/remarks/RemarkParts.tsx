@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import type { Remark, RemarkCategory } from '@/core/api/remarks';
+import { relativeDay } from '@/core/rules/date-labels';
+import { capitalised, joined } from '@/core/text/text';
 import { useSchoolTimeOf, useToday } from '@/hooks/use-school-time';
-import { relativeDay } from '@/src/domain/date-labels';
-import { capitalised, joined } from '@/src/domain/text';
 import type { Tone } from '@/src/theme/colors';
-import type { Remark, RemarkCategory } from '@/src/types/remarks';
 
 const TONES: Record<RemarkCategory, Tone> = {
   academic: 'info',

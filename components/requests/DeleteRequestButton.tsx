@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import type { RemarkRequest } from '@/core/api/requests';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useStudent } from '@/hooks/use-family';
 import { useRequestDeletion } from '@/hooks/use-requests';
-import type { RemarkRequest } from '@/src/types/requests';
 
 type Props = { request: RemarkRequest; onDeleted: () => void };
 

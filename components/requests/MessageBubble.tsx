@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SchoolText } from '@/components/ui/SchoolText';
 import { Text } from '@/components/ui/Text';
+import type { RequestMessage } from '@/core/api/requests';
+import { momentLabel } from '@/core/rules/date-labels';
 import { useSchoolTimeOf, useToday } from '@/hooks/use-school-time';
-import { momentLabel } from '@/src/domain/date-labels';
 import { radius, space } from '@/src/theme/spacing';
-import type { RequestMessage } from '@/src/types/requests';
 
 type Props = { message: RequestMessage };
 

@@ -4,11 +4,11 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
+import type { RemarkRequest } from '@/core/api/requests';
+import { relativeDay } from '@/core/rules/date-labels';
+import { recipientName } from '@/core/rules/requests';
+import { capitalised } from '@/core/text/text';
 import { useSchoolTimeOf, useToday } from '@/hooks/use-school-time';
-import { relativeDay } from '@/src/domain/date-labels';
-import { recipientName } from '@/src/domain/requests';
-import { capitalised } from '@/src/domain/text';
-import type { RemarkRequest } from '@/src/types/requests';
 
 const TONES = { open: 'info', answered: 'good', closed: undefined } as const;
 

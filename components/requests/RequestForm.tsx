@@ -8,14 +8,14 @@ import { Field } from '@/components/ui/Field';
 import { Label } from '@/components/ui/Label';
 import { Pending } from '@/components/ui/Pending';
 import { Problem } from '@/components/ui/Problem';
+import type { RecipientType } from '@/core/api/requests';
+import { characterCount, MESSAGE_MAX, requestProblems, SUBJECT_MAX } from '@/core/rules/requests';
+import { currentTeachers } from '@/core/schedule/timetable';
 import { useSchedule } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useDraft } from '@/hooks/use-requests';
 import { useToday } from '@/hooks/use-school-time';
-import { characterCount, MESSAGE_MAX, requestProblems, SUBJECT_MAX } from '@/src/domain/requests';
-import { currentTeachers } from '@/src/domain/timetable';
 import { space } from '@/src/theme/spacing';
-import type { RecipientType } from '@/src/types/requests';
 
 import { SendButton } from './SendButton';
 import { TeacherPicker } from './TeacherPicker';

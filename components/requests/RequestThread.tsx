@@ -4,10 +4,10 @@ import { FormBody } from '@/components/layout/FormBody';
 import { Field } from '@/components/ui/Field';
 import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
+import type { RemarkRequest } from '@/core/api/requests';
+import { canDeleteRequest, followUpProblem } from '@/core/rules/requests';
 import { useStudent } from '@/hooks/use-family';
 import { useDraft } from '@/hooks/use-requests';
-import { canDeleteRequest, followUpProblem } from '@/src/domain/requests';
-import type { RemarkRequest } from '@/src/types/requests';
 
 import { DeleteRequestButton } from './DeleteRequestButton';
 import { MessageBubble } from './MessageBubble';

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { Teacher } from '@/core/api/timetable';
 import { useStudent } from '@/hooks/use-family';
 import { radius } from '@/src/theme/spacing';
-import type { Teacher } from '@/src/types/timetable';
 
 type Props = {
   teachers: Teacher[];

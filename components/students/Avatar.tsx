@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
-import type { Sibling } from '@/src/domain/siblings';
+import type { Sibling } from '@/core/rules/siblings';
 import { childColors } from '@/src/theme/colors';
 
 type Props = { student: Sibling; size: number };

@@ -5,14 +5,14 @@ import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { dueSoonLabel } from '@/core/rules/homework';
+import { classLabel } from '@/core/rules/siblings';
+import { lastBell } from '@/core/schedule/timetable';
+import { counted, joined } from '@/core/text/text';
 import { useDiary, useHasWholeYear } from '@/hooks/use-diary';
 import { useHomeworkCount } from '@/hooks/use-homework';
 import { useUnreadCount } from '@/hooks/use-remarks';
 import { useToday } from '@/hooks/use-school-time';
-import { dueSoonLabel } from '@/src/domain/homework';
-import { classLabel } from '@/src/domain/siblings';
-import { counted, joined } from '@/src/domain/text';
-import { lastBell } from '@/src/domain/timetable';
 import type { LinkedStudent } from '@/src/state/family';
 import { radius, row, space } from '@/src/theme/spacing';
 

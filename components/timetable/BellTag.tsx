@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Tag } from '@/components/ui/Tag';
-import type { BellState } from '@/src/domain/timetable';
+import type { BellState } from '@/core/schedule/timetable';
 
 type Props = { bell: BellState | undefined };
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from '@/components/ui/base/View';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/use-school-time';
+import type { SchoolDate } from '@/core/api/common';
 import {
   attendedPeriodsOn,
   bellStates,
@@ -11,11 +11,11 @@ import {
   spokenPeriod,
   subjectLine,
   type Schedule,
-} from '@/src/domain/timetable';
+} from '@/core/schedule/timetable';
+import { useNow } from '@/hooks/use-school-time';
 import { row, space, TOUCH_TARGET } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/themed-styles';
-import type { SchoolDate } from '@/src/types/common';
 
 import { BellTag } from './BellTag';
 

@@ -4,10 +4,10 @@ import { Animated, type ScrollView } from 'react-native';
 import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/use-school-time';
-import { weekdayOf } from '@/src/domain/calendar';
-import { dayOfMonth, longDate, shortWeekday } from '@/src/domain/date-labels';
-import { joined } from '@/src/domain/text';
+import type { SchoolDate } from '@/core/api/common';
+import { dayOfMonth, longDate, shortWeekday } from '@/core/rules/date-labels';
+import { weekGrid, type GridDay } from '@/core/rules/week-grid';
+import { weekdayOf } from '@/core/schedule/calendar';
 import {
   bellStates,
   spokenPeriod,
@@ -15,11 +15,11 @@ import {
   subjectsOf,
   type Period,
   type Schedule,
-} from '@/src/domain/timetable';
-import { weekGrid, type GridDay } from '@/src/domain/week-grid';
+} from '@/core/schedule/timetable';
+import { joined } from '@/core/text/text';
+import { useNow } from '@/hooks/use-school-time';
 import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/themed-styles';
-import type { SchoolDate } from '@/src/types/common';
 
 const PERIOD_WIDTH = 46;
 const LETTER_WIDTH = 6.8;

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { splitLinks } from '@/src/domain/text-links';
+import { splitLinks } from '@/core/text/links';
 import { themedStyles } from '@/src/theme/themed-styles';
 
 import { Link } from './base/Link';

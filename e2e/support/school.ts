@@ -1,4 +1,4 @@
-import { addDays } from '@/src/domain/calendar';
+import { addDays } from '@/core/schedule/calendar';
 
 /** Monday 11 January 2027, 10:30 at the school in Paris: period 3 is under way. */
 export const NOW = '2027-01-11T09:30:00Z';

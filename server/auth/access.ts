@@ -1,7 +1,8 @@
-import { ApiError } from '../api-error';
-import { idsOf } from '../collections';
+import { idsOf } from '@/core/collections';
+
 import { findHistories } from '../db/histories';
 import type { Tables } from '../db/tables';
+import { ApiError } from '../http/api-error';
 import type { Caller } from './caller';
 
 /** A student whom the caller may see. Reads take one of these, never a bare id. */

@@ -1,11 +1,12 @@
 import type { CompiledQuery } from 'kysely';
 
-import { ApiError } from '../api-error';
-import { keyOf } from '../collections';
+import { keyOf } from '@/core/collections';
+
 import type { SchoolWrite } from '../db/database';
 import type { Flag, Sql, Tables } from '../db/tables';
-import type { Services } from '../services';
-import { DAY_MS, instant } from '../time';
+import { DAY_MS, instant } from '../db/time';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../http/services';
 import type { Caller } from './caller';
 import { digest, newSecret } from './secrets';
 

@@ -1,10 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { signInSchema } from '@/src/types/profile';
+import { signInSchema } from '@/core/api/profile';
 
+import { DAY_MS, MINUTE_MS } from '../db/time';
 import { account, OAK, PASSWORD } from '../testing/school';
 import { oakServer } from '../testing/server';
-import { DAY_MS, MINUTE_MS } from '../time';
 import { enrolSchool, replaceSchoolKey } from './school-keys';
 
 const MOTHER = 'mother@oak.example';

@@ -1,10 +1,10 @@
-import type { SignIn } from '@/src/types/profile';
+import type { SignIn } from '@/core/api/profile';
 
-import { ApiError } from '../api-error';
 import type { SchoolWrite } from '../db/database';
 import type { Sql, Tables } from '../db/tables';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../http/services';
 import { readProfile } from '../reads/profile';
-import type { Services } from '../services';
 import { passwordMatches } from './passwords';
 import { digest } from './secrets';
 import { authenticate, refusalOf, startSession } from './sessions';

@@ -1,7 +1,8 @@
-import { TooManyError } from '../api-error';
-import { keyOf } from '../collections';
-import type { Services } from '../services';
-import { instant, MINUTE_MS } from '../time';
+import { keyOf } from '@/core/collections';
+
+import { instant, MINUTE_MS } from '../db/time';
+import { TooManyError } from '../http/api-error';
+import type { Services } from '../http/services';
 import { digest } from './secrets';
 
 const WINDOW_MS = 15 * MINUTE_MS;

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 import { describe, expect, it, vi } from 'vitest';
 
-import { addDays } from '@/src/domain/calendar';
+import { addDays } from '@/core/schedule/calendar';
 
 import {
   call,

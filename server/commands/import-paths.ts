@@ -1,10 +1,9 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import type { DateOrder } from '../csv/date-order';
-import { readCsv, type ReadRecords } from '../csv/read-csv';
-
-import { readText } from './read-text';
+import type { DateOrder } from '../readers/csv/date-order';
+import { readCsv, type ReadRecords } from '../readers/csv/read-csv';
+import { readText } from '../readers/read-text';
 import { readDocument } from './records-files';
 
 export type ReadOptions = { encoding: string; dateOrder?: DateOrder; ignoreColumn?: string[] };

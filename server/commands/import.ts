@@ -1,11 +1,10 @@
 import { setFlagsFromString } from 'node:v8';
 
-import type { ReadRecords } from '../csv/read-csv';
 import { NotEnrolledError, type Database } from '../db/database';
+import { findSchoolDetails } from '../db/school-details';
+import type { ReadRecords } from '../readers/csv/read-csv';
 import { describeProblem, RecordsError } from '../records/document';
 import { loadRecords } from '../records/load';
-import { findSchoolDetails } from '../school-details';
-
 import { existingSourceOf, withDatabase, type DatabaseOptions } from './database';
 import { readPaths, type ReadOptions } from './import-paths';
 import { describeResult, progressReporter } from './import-report';

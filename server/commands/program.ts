@@ -2,8 +2,7 @@ import { Command, Option } from 'commander';
 
 import { version } from '@/package.json';
 
-import { DATE_ORDERS } from '../csv/date-order';
-
+import { DATE_ORDERS } from '../readers/csv/date-order';
 import * as parse from './arguments';
 
 const IMPORT_HELP = `

@@ -1,7 +1,6 @@
-import type { ReadRecords } from '../csv/read-csv';
+import type { ReadRecords } from '../readers/csv/read-csv';
+import { readText } from '../readers/read-text';
 import { describeProblem, type RecordsDocument, type RecordsError } from '../records/document';
-
-import { readText } from './read-text';
 
 const MOST_PROBLEMS_SHOWN = 50;
 

@@ -1,7 +1,8 @@
 import { sql as raw } from 'kysely';
 import type { RawBuilder } from 'kysely';
 
-import { chunksOf, keyOf } from '../collections';
+import { chunksOf, keyOf } from '@/core/collections';
+
 import type { SchoolScope, Tables } from './tables';
 
 /** Keeps a statement's parameters well under SQLite's 32,766. */

@@ -1,7 +1,7 @@
-import { Turns } from '../turns';
 import { connectPostgres } from './postgres';
 import { connectSqlite, IN_MEMORY } from './sqlite';
 import type { SchoolScope, Sql } from './tables';
+import { Turns } from './turns';
 
 export type DatabaseSource = { file: string } | { url: string };
 

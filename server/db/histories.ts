@@ -1,4 +1,5 @@
-import { compareText, groupBy } from '../collections';
+import { compareText, groupBy } from '@/core/collections';
+
 import { findRows, removeRows, saveRows } from './bulk';
 import type { SchoolScope, Tables } from './tables';
 

@@ -1,10 +1,10 @@
 import type { Kysely } from 'kysely';
 
-import type { AttendanceStatus } from '@/src/types/attendance';
-import type { BellTime, SchoolDate } from '@/src/types/common';
-import type { Account } from '@/src/types/profile';
-import type { RemarkCategory } from '@/src/types/remarks';
-import type { RecipientType, RequestMessage, RequestStatus } from '@/src/types/requests';
+import type { AttendanceStatus } from '@/core/api/attendance';
+import type { BellTime, SchoolDate } from '@/core/api/common';
+import type { Account } from '@/core/api/profile';
+import type { RemarkCategory } from '@/core/api/remarks';
+import type { RecipientType, RequestMessage, RequestStatus } from '@/core/api/requests';
 
 // Only text and integers, which both databases store and compare alike.
 export type Flag = 0 | 1;

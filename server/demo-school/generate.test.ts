@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { addDays, daysBetween, weekdayOf } from '@/src/domain/calendar';
+import { addDays, daysBetween, weekdayOf } from '@/core/schedule/calendar';
 
 import { recordsDocumentSchema } from '../records/document';
-
 import { DEMO_ACCOUNTS, generateDemoSchools } from './generate';
 
 const anyDay = fc.integer({ min: 0, max: 365 * 40 }).map((days) => addDays('2020-01-01', days));

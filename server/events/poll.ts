@@ -1,10 +1,10 @@
-import type { EventPage, SchoolEvent } from '@/src/types/events';
+import type { EventPage, SchoolEvent } from '@/core/api/events';
+import { idsOf } from '@/core/collections';
 
 import { linkedStudents } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { authenticate } from '../auth/sessions';
-import { idsOf } from '../collections';
-import type { Services } from '../services';
+import type { Services } from '../http/services';
 import type { EventWatcher } from './watcher';
 
 /** One `changed` for a student says as much as ten. */

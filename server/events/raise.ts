@@ -1,8 +1,8 @@
-import type { SchoolEvent } from '@/src/types/events';
+import type { SchoolEvent } from '@/core/api/events';
 
 import { saveRows } from '../db/bulk';
 import type { SchoolWrite } from '../db/database';
-import { instant } from '../time';
+import { instant } from '../db/time';
 
 type WithoutId<Event> = Event extends unknown ? Omit<Event, 'id'> : never;
 export type NewEvent = WithoutId<SchoolEvent>;

@@ -1,8 +1,9 @@
-import { findSessions, refusalOf } from '../auth/sessions';
+import { chunksOf, groupBy } from '@/core/collections';
+
 import type { Caller } from '../auth/caller';
-import { chunksOf, groupBy } from '../collections';
+import { findSessions, refusalOf } from '../auth/sessions';
 import { ROWS_PER_STATEMENT } from '../db/bulk';
-import type { Services } from '../services';
+import type { Services } from '../http/services';
 
 const LOOK_EVERY_MS = 200;
 

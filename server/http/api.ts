@@ -8,9 +8,9 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { idSchema } from '@/src/types/common';
+import { idSchema } from '@/core/api/common';
 
-import { isStorable, UNSTORABLE } from '../text';
+import { isStorable, UNSTORABLE } from '../db/storable-text';
 
 /** Fastify with requests and answers typed by their zod schemas. */
 export type Api = FastifyInstance<

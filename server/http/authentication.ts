@@ -1,11 +1,11 @@
 import type { FastifyContextConfig, FastifyInstance } from 'fastify';
 
-import { ApiError } from '../api-error';
 import type { Caller } from '../auth/caller';
 import { schoolOfKey } from '../auth/school-keys';
 import { digest } from '../auth/secrets';
 import { authenticate } from '../auth/sessions';
-import type { Services } from '../services';
+import { ApiError } from './api-error';
+import type { Services } from './services';
 
 export type Access = 'session' | 'schoolKey' | 'public';
 

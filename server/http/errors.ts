@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError, TooManyError } from '../api-error';
 import { RecordsError } from '../records/document';
+import { ApiError, TooManyError } from './api-error';
 
 function asApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;

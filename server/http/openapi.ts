@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-import { errorSchema } from '@/src/types/common';
+import { errorSchema } from '@/core/api/common';
 
 import type { Api } from './api';
 import { accessOf, PUBLIC } from './authentication';

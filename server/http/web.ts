@@ -4,7 +4,7 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { ApiError } from '../api-error';
+import { ApiError } from './api-error';
 
 /** The files in these folders have a hash of their content in their names. */
 const HASHED_FOLDERS = ['_expo', 'assets'];

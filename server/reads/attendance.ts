@@ -1,4 +1,4 @@
-import type { Attendance } from '@/src/types/attendance';
+import type { Attendance } from '@/core/api/attendance';
 
 import type { LinkedStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';

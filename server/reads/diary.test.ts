@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { appliesOn } from '@/src/domain/calendar';
+import { appliesOn } from '@/core/schedule/calendar';
 
 import { entry, OAK, slot, student } from '../testing/school';
 import { entryIds, oakServer } from '../testing/server';

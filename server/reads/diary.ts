@@ -1,14 +1,14 @@
-import { appliesOn, monthOf } from '@/src/domain/calendar';
-import type { Month, SchoolDate } from '@/src/types/common';
-import type { DiaryEntries, Entry } from '@/src/types/diary';
+import type { Month, SchoolDate } from '@/core/api/common';
+import type { DiaryEntries, Entry } from '@/core/api/diary';
+import { compareText, idsOf } from '@/core/collections';
+import { appliesOn, monthOf } from '@/core/schedule/calendar';
 
 import type { LinkedStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import { classKey, isTakenBy, takersOf } from '../classes';
-import { compareText, idsOf } from '../collections';
+import { classKey, isTakenBy, takersOf } from '../db/classes';
+import { overlap } from '../db/spans';
 import type { SchoolClass, Span } from '../db/tables';
 import { teacherName } from '../db/teacher-name';
-import { overlap } from '../spans';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
 import { academicYearOf } from './school';

@@ -1,10 +1,10 @@
-import type { Account, Profile } from '@/src/types/profile';
+import type { Account, Profile } from '@/core/api/profile';
 
-import { ApiError } from '../api-error';
 import { linkedStudents } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import { nearestForm } from '../spans';
-import { dateAt } from '../time';
+import { nearestForm } from '../db/spans';
+import { dateAt } from '../db/time';
+import { ApiError } from '../http/api-error';
 import { readSchool } from './school';
 
 function readAccount({ sql, schoolId, accountId, remember }: Caller): Promise<Account> {

@@ -1,13 +1,13 @@
-import type { Remarks } from '@/src/types/remarks';
+import type { Remarks } from '@/core/api/remarks';
+import { compareText } from '@/core/collections';
 
 import { requireStudent } from '../auth/access';
 import type { LinkedStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import { compareText } from '../collections';
 import { findRows } from '../db/bulk';
 import { teacherName } from '../db/teacher-name';
+import { instant } from '../db/time';
 import { changed, raiseEvents } from '../events/raise';
-import { instant } from '../time';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
 

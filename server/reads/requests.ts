@@ -1,4 +1,4 @@
-import type { Requests } from '@/src/types/requests';
+import type { Requests } from '@/core/api/requests';
 
 import type { LinkedStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';

@@ -1,12 +1,12 @@
-import { addDays } from '@/src/domain/calendar';
-import type { School } from '@/src/types/profile';
+import type { School } from '@/core/api/profile';
+import { addDays } from '@/core/schedule/calendar';
 
 import type { Caller } from '../auth/caller';
+import { findSchoolDetails } from '../db/school-details';
+import type { SchoolDetails } from '../db/school-details';
+import { spanOfYear } from '../db/spans';
 import type { Span } from '../db/tables';
-import { findSchoolDetails } from '../school-details';
-import type { SchoolDetails } from '../school-details';
-import { spanOfYear } from '../spans';
-import { utcOffsetsBetween } from '../time';
+import { utcOffsetsBetween } from '../db/time';
 
 function detailsOf(caller: Caller): Promise<SchoolDetails> {
   return caller.remember(['details'], async () => {

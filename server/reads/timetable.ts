@@ -1,12 +1,12 @@
-import type { Holiday, Slot, Teacher, Timetable } from '@/src/types/timetable';
+import type { Holiday, Slot, Teacher, Timetable } from '@/core/api/timetable';
+import { compareText } from '@/core/collections';
 
 import type { LinkedStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import { classKey, isTakenBy, takersOf } from '../classes';
-import { compareText } from '../collections';
 import { findRows } from '../db/bulk';
+import { classKey, isTakenBy, takersOf } from '../db/classes';
+import { EARLIEST, LATEST, overlap } from '../db/spans';
 import type { SchoolClass, Tables } from '../db/tables';
-import { EARLIEST, LATEST, overlap } from '../spans';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
 import { academicYearOf } from './school';

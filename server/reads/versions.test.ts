@@ -2,12 +2,12 @@ import { gunzipSync } from 'node:zlib';
 
 import { describe, expect, it } from 'vitest';
 
-import { attendanceSchema } from '@/src/types/attendance';
-import { diaryEntriesSchema, versionsSchema } from '@/src/types/diary';
-import { profileSchema } from '@/src/types/profile';
-import { remarksSchema } from '@/src/types/remarks';
-import { requestsSchema } from '@/src/types/requests';
-import { timetableSchema } from '@/src/types/timetable';
+import { attendanceSchema } from '@/core/api/attendance';
+import { diaryEntriesSchema, versionsSchema } from '@/core/api/diary';
+import { profileSchema } from '@/core/api/profile';
+import { remarksSchema } from '@/core/api/remarks';
+import { requestsSchema } from '@/core/api/requests';
+import { timetableSchema } from '@/core/api/timetable';
 
 import { DRAFT, entry, remark } from '../testing/school';
 import { oakServer } from '../testing/server';

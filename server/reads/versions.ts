@@ -1,6 +1,6 @@
-import { datesBetween, monthOf } from '@/src/domain/calendar';
-import type { Month } from '@/src/types/common';
-import type { Versions } from '@/src/types/diary';
+import type { Month } from '@/core/api/common';
+import type { Versions } from '@/core/api/diary';
+import { datesBetween, monthOf } from '@/core/schedule/calendar';
 
 import type { LinkedStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';

@@ -1,11 +1,11 @@
-import { appliesOn } from '@/src/domain/calendar';
+import { groupBy } from '@/core/collections';
+import { appliesOn } from '@/core/schedule/calendar';
 
-import { classKey, isTakenBy, takersOf } from '../classes';
-import { groupBy } from '../collections';
+import { classKey, isTakenBy, takersOf } from '../db/classes';
+import { overlap } from '../db/spans';
 import type { Tables } from '../db/tables';
 import { changed, raiseEvents } from '../events/raise';
 import type { AddressedEvent, NewEvent } from '../events/raise';
-import { overlap } from '../spans';
 import type { Load } from './context';
 
 type Membership = Tables['memberships'];

@@ -1,6 +1,6 @@
-import type { SchoolDate } from '@/src/types/common';
+import type { SchoolDate } from '@/core/api/common';
+import { chunksOf, sameFields } from '@/core/collections';
 
-import { chunksOf, sameFields } from '../collections';
 import { ROWS_PER_STATEMENT, rowKey, saveRows } from '../db/bulk';
 import type { SchoolWrite } from '../db/database';
 import type { Span, Tables } from '../db/tables';

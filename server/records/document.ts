@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { daysBetween } from '@/src/domain/calendar';
-import { attendanceStatusSchema } from '@/src/types/attendance';
-import { bellTimeSchema, idSchema, instantSchema, schoolDateSchema } from '@/src/types/common';
-import { accountSchema } from '@/src/types/profile';
-import { remarkCategorySchema } from '@/src/types/remarks';
+import { attendanceStatusSchema } from '@/core/api/attendance';
+import { bellTimeSchema, idSchema, instantSchema, schoolDateSchema } from '@/core/api/common';
+import { accountSchema } from '@/core/api/profile';
+import { remarkCategorySchema } from '@/core/api/remarks';
+import { daysBetween } from '@/core/schedule/calendar';
 
-import { isStorable, storableText, UNSTORABLE } from '../text';
+import { isStorable, storableText, UNSTORABLE } from '../db/storable-text';
 
 export const MOST_ITEMS_IN_FIELD = 1000;
 const LONGEST_YEAR_DAYS = 731;

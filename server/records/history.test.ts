@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { addDays, datesBetween } from '@/src/domain/calendar';
+import { addDays, datesBetween } from '@/core/schedule/calendar';
 
-import { EARLIEST, formOn, LATEST } from '../spans';
+import { EARLIEST, formOn, LATEST } from '../db/spans';
 import { revise, without } from './history';
 
 const SETTINGS = { seed: 20270111, numRuns: 2000 };

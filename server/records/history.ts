@@ -1,9 +1,9 @@
-import { addDays } from '@/src/domain/calendar';
-import type { SchoolDate } from '@/src/types/common';
+import type { SchoolDate } from '@/core/api/common';
+import { compareText, sameFields } from '@/core/collections';
+import { addDays } from '@/core/schedule/calendar';
 
-import { compareText, sameFields } from '../collections';
+import { EARLIEST, formOn, LATEST, overlap } from '../db/spans';
 import type { Span } from '../db/tables';
-import { EARLIEST, formOn, LATEST, overlap } from '../spans';
 
 // A history is the forms that one slot, or one student's class, has had: in date order, never
 // overlapping, and with equal neighbours joined, so that equal histories have equal rows.

@@ -1,4 +1,5 @@
-import { groupBy, keyOf } from '../collections';
+import { groupBy, keyOf } from '@/core/collections';
+
 import { rowKey } from '../db/bulk';
 import { LIST_NAMES } from './document';
 import type { ListName, Records, Row } from './document';

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { DAY_MS } from '../db/time';
 import {
   account,
   DRAFT,
@@ -12,7 +13,6 @@ import {
   student,
 } from '../testing/school';
 import { changesIn, emptyServer, entryIds, followEvents, oakServer } from '../testing/server';
-import { DAY_MS } from '../time';
 import { loadRecords } from './load';
 
 const studentIds = (profile: any) => profile.students.map(({ id }: any) => id);

@@ -1,8 +1,8 @@
 import type { Database, SchoolWrite } from '../db/database';
-import { findSchoolDetails } from '../school-details';
-import { spanOfYear } from '../spans';
-import { dateAt, realClock } from '../time';
-import type { Clock } from '../time';
+import { findSchoolDetails } from '../db/school-details';
+import { spanOfYear } from '../db/spans';
+import { dateAt, realClock } from '../db/time';
+import type { Clock } from '../db/time';
 import { announce } from './announce';
 import type { Load } from './context';
 import type { ListName } from './document';

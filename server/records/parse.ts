@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { sameFields } from '../collections';
+import { sameFields } from '@/core/collections';
+
 import {
   deletedRowSchemas,
   LIST_NAMES,

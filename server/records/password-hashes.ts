@@ -1,5 +1,6 @@
+import { byId, idsOf } from '@/core/collections';
+
 import { hashPassword, passwordMatches } from '../auth/passwords';
-import { byId, idsOf } from '../collections';
 import { findRows } from '../db/bulk';
 import type { SchoolScope } from '../db/tables';
 import type { Row } from './document';

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import type { Database } from '../db/database';
-import type { Clock } from '../time';
-import { Turns } from '../turns';
+import type { Clock } from '../db/time';
+import { Turns } from '../db/turns';
 import { RecordsError } from './document';
 import { parseJson } from './json';
 import { loadRecords } from './load';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { RemarkRequest, RequestMessage, RequestStatus } from '@/src/types/requests';
+import type { RemarkRequest, RequestMessage, RequestStatus } from '@/core/api/requests';
 
-import { ApiError } from '../api-error';
 import type { SchoolWrite } from '../db/database';
+import { instant } from '../db/time';
 import { changed, raiseEvents } from '../events/raise';
 import type { NewEvent } from '../events/raise';
-import { instant } from '../time';
+import { ApiError } from '../http/api-error';
 
 export type TimedWrite = SchoolWrite & { now: Date };
 type Request = Pick<RemarkRequest, 'id' | 'accountId' | 'studentId' | 'status'>;

@@ -1,7 +1,8 @@
-import { chunksOf, idsOf } from '../collections';
+import { chunksOf, idsOf } from '@/core/collections';
+
 import { removeRows, ROWS_PER_STATEMENT } from '../db/bulk';
 import type { SchoolWrite } from '../db/database';
-import { instant } from '../time';
+import { instant } from '../db/time';
 
 /** Erases the text of the matching requests, and leaves a mark for the school's system to find. */
 export async function eraseRequests(

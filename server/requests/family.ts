@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { canDeleteRequest, followUpProblem, requestProblems } from '@/src/domain/requests';
-import type { NewRequest, RemarkRequest } from '@/src/types/requests';
+import type { NewRequest, RemarkRequest } from '@/core/api/requests';
+import { canDeleteRequest, followUpProblem, requestProblems } from '@/core/rules/requests';
 
-import { ApiError } from '../api-error';
 import { requireStudent } from '../auth/access';
 import type { LinkedStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
+import { instant } from '../db/time';
+import { ApiError } from '../http/api-error';
 import { findStudentTeacher } from '../reads/timetable';
-import { instant } from '../time';
 import { addMessage, tellAuthor } from './changes';
 import { eraseRequests } from './erase';
 import { sendOnce } from './sends';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { idSchema } from '@/src/types/common';
-import { remarkRequestSchema } from '@/src/types/requests';
+import { idSchema } from '@/core/api/common';
+import { remarkRequestSchema } from '@/core/api/requests';
+import { idsOf } from '@/core/collections';
 
-import { idsOf } from '../collections';
 import type { SchoolScope } from '../db/tables';
 import { findThreads } from './threads';
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { MINUTE_MS } from '../db/time';
 import { DRAFT } from '../testing/school';
 import { emptyServer, oakServer } from '../testing/server';
-import { MINUTE_MS } from '../time';
 
 const REQUESTS = '/students/asha/requests';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { RemarkRequest } from '@/src/types/requests';
+import type { RemarkRequest } from '@/core/api/requests';
+import { keyOf } from '@/core/collections';
 
-import { TooManyError } from '../api-error';
 import { digest } from '../auth/secrets';
-import { keyOf } from '../collections';
 import type { SchoolScope } from '../db/tables';
-import { HOUR_MS, instant } from '../time';
+import { HOUR_MS, instant } from '../db/time';
+import { TooManyError } from '../http/api-error';
 import { requireThread } from './threads';
 
 const MESSAGES_AN_HOUR = 60;

@@ -1,4 +1,4 @@
-import type { RemarkRequest } from '@/src/types/requests';
+import type { RemarkRequest } from '@/core/api/requests';
 
 import { addMessage, setStatus, tellAuthor } from './changes';
 import type { TimedWrite } from './changes';

@@ -1,8 +1,8 @@
-import type { RemarkRequest, RequestStatus } from '@/src/types/requests';
+import type { RemarkRequest, RequestStatus } from '@/core/api/requests';
 
-import { ApiError } from '../api-error';
 import type { SchoolScope } from '../db/tables';
 import { teacherName } from '../db/teacher-name';
+import { ApiError } from '../http/api-error';
 
 type Filter = { ids: string[] } | { accountId: string; studentId: string };
 

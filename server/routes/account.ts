@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
-import { profileSchema, signInSchema } from '@/src/types/profile';
+import { profileSchema, signInSchema } from '@/core/api/profile';
 
 import { registerDevice } from '../auth/devices';
 import { endSession, writeAs } from '../auth/sessions';
 import { signInWithPassword } from '../auth/sign-in';
+import { storableText } from '../db/storable-text';
 import { noContent } from '../http/api';
 import type { Api } from '../http/api';
 import { PUBLIC } from '../http/authentication';
 import { sendAnswer } from '../http/send-answer';
+import type { Services } from '../http/services';
 import { plainAnswer } from '../reads/answer';
 import { readProfile } from '../reads/profile';
-import type { Services } from '../services';
-import { storableText } from '../text';
 
 const credentialsSchema = z.object({
   email: storableText.trim().toLowerCase().min(1).max(254),

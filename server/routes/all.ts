@@ -4,7 +4,7 @@ import type { Api } from '../http/api';
 import { requireCredentials } from '../http/authentication';
 import { describeApi } from '../http/openapi';
 import { COMPRESS_FROM_BYTES } from '../http/send-answer';
-import type { Services } from '../services';
+import type { Services } from '../http/services';
 import { accountRoutes } from './account';
 import { eventRoutes } from './events';
 import { googleRoutes } from './google';

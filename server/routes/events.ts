@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { eventPageSchema } from '@/src/types/events';
+import { eventPageSchema } from '@/core/api/events';
 
 import { pollEvents } from '../events/poll';
 import { EventWatcher } from '../events/watcher';
 import type { Api } from '../http/api';
-import type { Services } from '../services';
+import type { Services } from '../http/services';
 
 const eventsQuery = z.object({
   after: z

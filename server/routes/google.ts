@@ -1,18 +1,18 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { signInSchema } from '@/src/types/profile';
+import { signInSchema } from '@/core/api/profile';
 
-import { ApiError } from '../api-error';
 import { GoogleClient, googleRefusal } from '../auth/google/client';
 import type { GoogleSettings } from '../auth/google/client';
 import { beginFlow, findFlow } from '../auth/google/flows';
 import { signInWithGoogle } from '../auth/google/sign-in';
 import { digest } from '../auth/secrets';
+import { storableText } from '../db/storable-text';
 import type { Api } from '../http/api';
+import { ApiError } from '../http/api-error';
 import { PUBLIC } from '../http/authentication';
-import type { Services } from '../services';
-import { storableText } from '../text';
+import type { Services } from '../http/services';
 
 export type GoogleRouteOptions = {
   google?: GoogleSettings;

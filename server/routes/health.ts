@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Api } from '../http/api';
 import { PUBLIC } from '../http/authentication';
-import type { Services } from '../services';
+import type { Services } from '../http/services';
 
 export function healthRoute(api: Api, { db }: Services): void {
   api.get(

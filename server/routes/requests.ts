@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { newRequestSchema, remarkRequestSchema } from '@/src/types/requests';
+import { newRequestSchema, remarkRequestSchema } from '@/core/api/requests';
 
 import { writeAs } from '../auth/sessions';
+import { isStorable, storableText, UNSTORABLE } from '../db/storable-text';
 import { idempotencyHeaders, idParams, noContent } from '../http/api';
 import type { Api } from '../http/api';
+import type { Services } from '../http/services';
 import { createRequest, deleteRequest, followUp } from '../requests/family';
-import type { Services } from '../services';
-import { isStorable, storableText, UNSTORABLE } from '../text';
 
 const draftSchema = newRequestSchema.refine(
   ({ subject, message }) => [subject, message].every(isStorable),

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
-import { errorSchema } from '@/src/types/common';
+import { errorSchema } from '@/core/api/common';
 
-import { ApiError } from '../api-error';
 import type { Api } from '../http/api';
+import { ApiError } from '../http/api-error';
 import { SCHOOL_KEY } from '../http/authentication';
+import type { Services } from '../http/services';
 import { recordsDocumentSchema, recordsProblemSchema } from '../records/document';
 import { DOCUMENT_BYTES } from '../records/json';
 import { loadResultSchema } from '../records/result';
 import { Uploads } from '../records/uploads';
-import type { Services } from '../services';
 
 /** Needs a scope of its own: it takes JSON as bytes, to be parsed and checked by the loader. */
 export function schoolRecordsRoute(api: Api, { db, now }: Services): void {

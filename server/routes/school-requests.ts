@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { remarkRequestSchema } from '@/src/types/requests';
+import { remarkRequestSchema } from '@/core/api/requests';
 
+import { storableText } from '../db/storable-text';
 import { idempotencyHeaders, idParams } from '../http/api';
 import type { Api } from '../http/api';
 import { SCHOOL_KEY } from '../http/authentication';
+import type { Services } from '../http/services';
 import { feedCursorSchema, readRequestFeed, requestFeedSchema } from '../requests/feed';
 import { closeRequest, replyToRequest } from '../requests/staff';
-import type { Services } from '../services';
-import { storableText } from '../text';
 
 const feedQuery = z.object({
   after: feedCursorSchema.default('0'),

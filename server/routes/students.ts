@@ -1,24 +1,24 @@
 import { z } from 'zod';
 
-import { attendanceSchema } from '@/src/types/attendance';
-import { monthSchema, schoolDateSchema } from '@/src/types/common';
-import { diaryEntriesSchema, versionsSchema } from '@/src/types/diary';
-import { remarksSchema } from '@/src/types/remarks';
-import { requestsSchema } from '@/src/types/requests';
-import { timetableSchema } from '@/src/types/timetable';
+import { attendanceSchema } from '@/core/api/attendance';
+import { monthSchema, schoolDateSchema } from '@/core/api/common';
+import { diaryEntriesSchema, versionsSchema } from '@/core/api/diary';
+import { remarksSchema } from '@/core/api/remarks';
+import { requestsSchema } from '@/core/api/requests';
+import { timetableSchema } from '@/core/api/timetable';
 
 import { requireStudent } from '../auth/access';
 import { writeAs } from '../auth/sessions';
 import { idParams, noContent } from '../http/api';
 import type { Api } from '../http/api';
 import { sendAnswer } from '../http/send-answer';
+import type { Services } from '../http/services';
 import { readAttendance } from '../reads/attendance';
 import { answerWith, entriesOfDay, entriesOfMonth } from '../reads/diary';
 import { markRemarkRead, readRemarks } from '../reads/remarks';
 import { readRequests } from '../reads/requests';
 import { readTimetable } from '../reads/timetable';
 import { readVersions } from '../reads/versions';
-import type { Services } from '../services';
 
 const diaryQuery = z
   .object({ date: schoolDateSchema.optional(), month: monthSchema.optional() })

@@ -1,4 +1,4 @@
-import type { Profile, SignIn } from '@/src/types/profile';
+import type { Profile, SignIn } from '@/core/api/profile';
 
 import { call } from './client';
 

@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
-import type { ErrorBody } from '@/src/types/common';
+import type { ErrorBody } from '@/core/api/common';
 
 import { Failure } from './failure';
 import { serverAddress } from './server-address';

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { EventPage } from '@/src/types/events';
+import type { EventPage } from '@/core/api/events';
 
 import { call, READ_TIMEOUT_MS } from './client';
 

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@/src/types/common';
+import type { ErrorCode } from '@/core/api/common';
 
 /** `unreachable`: no answer in time. `server_error`: a 5xx. The rest are the server's refusals. */
 export type FailureCode = ErrorCode | 'unreachable';

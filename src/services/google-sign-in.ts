@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync } from 'expo-c
 import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-import type { SignIn } from '@/src/types/profile';
+import type { SignIn } from '@/core/api/profile';
 
 import { call } from './client';
 import { Failure, failureCode } from './failure';

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NoticeText } from '@/src/domain/notices';
-import type { Notice } from '@/src/types/events';
+import type { Notice } from '@/core/api/events';
+import type { NoticeText } from '@/core/rules/notices';
 
 // Local notifications only. Asking this library for a push token would bring in a vendor.
 

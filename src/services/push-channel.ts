@@ -1,4 +1,4 @@
-import type { Notice, SchoolEvent } from '@/src/types/events';
+import type { Notice, SchoolEvent } from '@/core/api/events';
 
 import { fetchEvents, registerDevice } from './events-api';
 import { onNotificationTap } from './notifications';

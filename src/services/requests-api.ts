@@ -1,4 +1,4 @@
-import type { NewRequest, RemarkRequest } from '@/src/types/requests';
+import type { NewRequest, RemarkRequest } from '@/core/api/requests';
 
 import { call, path } from './client';
 

@@ -1,9 +1,9 @@
-import type { Attendance } from '@/src/types/attendance';
-import type { Month } from '@/src/types/common';
-import type { DiaryEntries, Versions } from '@/src/types/diary';
-import type { Remarks } from '@/src/types/remarks';
-import type { Requests } from '@/src/types/requests';
-import type { Timetable } from '@/src/types/timetable';
+import type { Attendance } from '@/core/api/attendance';
+import type { Month } from '@/core/api/common';
+import type { DiaryEntries, Versions } from '@/core/api/diary';
+import type { Remarks } from '@/core/api/remarks';
+import type { Requests } from '@/core/api/requests';
+import type { Timetable } from '@/core/api/timetable';
 
 import { call, path } from './client';
 

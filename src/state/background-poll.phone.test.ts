@@ -1,5 +1,5 @@
+import { phoneForEachTest } from '@/e2e/phone/phone';
 import { entry } from '@/e2e/support/school';
-import { phoneForEachTest } from '@/src/testing/phone';
 
 const phone = phoneForEachTest();
 const NEWS = {

@@ -2,10 +2,10 @@ import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
-import { noticeText } from '@/src/domain/notices';
+import type { SchoolEvent } from '@/core/api/events';
+import { noticeText } from '@/core/rules/notices';
 import { showNotification } from '@/src/services/notifications';
 import { takeEvents } from '@/src/services/push-channel';
-import type { SchoolEvent } from '@/src/types/events';
 
 import { useAccess } from './family';
 import { finishLaunch } from './launch';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Notice } from '@/src/types/events';
+import type { Notice } from '@/core/api/events';
 
 /** The news not yet dismissed, oldest first. The banner shows the latest. */
 export const useBanner = create<{ notices: Notice[] }>(() => ({ notices: [] }));

@@ -1,8 +1,8 @@
-import { monthOf, monthsApart } from '@/src/domain/calendar';
-import { schoolTime } from '@/src/domain/clock';
+import type { DiaryEntries } from '@/core/api/diary';
+import { monthOf, monthsApart } from '@/core/schedule/calendar';
+import { schoolTime } from '@/core/schedule/clock';
 import type { Expendable } from '@/src/services/storage';
 import { monthOfResource } from '@/src/services/student-api';
-import type { DiaryEntries } from '@/src/types/diary';
 
 import { packEntries, unpackEntries, type PackedEntries } from './packed-entries';
 import { isStudentKey, type StudentKey } from './scope';

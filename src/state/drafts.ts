@@ -1,7 +1,7 @@
-import { fingerprint } from '@/src/domain/text';
+import type { Account } from '@/core/api/profile';
+import type { NewRequest } from '@/core/api/requests';
+import { fingerprint } from '@/core/text/text';
 import { randomId } from '@/src/services/random';
-import type { Account } from '@/src/types/profile';
-import type { NewRequest } from '@/src/types/requests';
 
 import { accountKey, scopeKey, type Scope } from './scope';
 import { stored } from './stored';

@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import type { Sibling } from '@/src/domain/siblings';
+import type { Account, School } from '@/core/api/profile';
+import type { Sibling } from '@/core/rules/siblings';
 import type { FailureCode } from '@/src/services/failure';
-import type { Account, School } from '@/src/types/profile';
 
 import type { Scope } from './scope';
 import { stored } from './stored';

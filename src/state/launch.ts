@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
-import { activeAmong } from '@/src/domain/siblings';
+import { activeAmong } from '@/core/rules/siblings';
 import { connectClient } from '@/src/services/client';
 import { watchConnection } from '@/src/services/connectivity';
 import { randomId } from '@/src/services/random';

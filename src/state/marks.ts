@@ -1,5 +1,5 @@
-import { withTickToggled, type Homework, type Ticks } from '@/src/domain/homework';
-import { distinct, fingerprint } from '@/src/domain/text';
+import { withTickToggled, type Homework, type Ticks } from '@/core/rules/homework';
+import { distinct, fingerprint } from '@/core/text/text';
 
 import { scopeKey, type Scope } from './scope';
 import { stored } from './stored';

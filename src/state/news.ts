@@ -1,7 +1,7 @@
-import { distinct } from '@/src/domain/text';
-import { isFoldedAway } from '@/src/domain/timetable';
+import type { Notice, SchoolEvent } from '@/core/api/events';
+import { isFoldedAway } from '@/core/schedule/timetable';
+import { distinct } from '@/core/text/text';
 import { EventLogChannel, type EventCursor } from '@/src/services/push-channel';
-import type { Notice, SchoolEvent } from '@/src/types/events';
 
 import { showBanner } from './banner';
 import { linkedStudents, useSession, type LinkedStudent } from './family';

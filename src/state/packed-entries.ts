@@ -1,4 +1,4 @@
-import type { Entry } from '@/src/types/diary';
+import type { Entry } from '@/core/api/diary';
 
 /**
  * A month's entries with each field name and each repeated value stored once. That is a third of

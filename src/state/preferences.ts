@@ -1,5 +1,5 @@
+import type { Notice } from '@/core/api/events';
 import type { ThemeMode } from '@/src/theme/theme';
-import type { Notice } from '@/src/types/events';
 
 import { stored } from './stored';
 

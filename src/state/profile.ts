@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { toSiblings } from '@/src/domain/siblings';
+import type { Profile } from '@/core/api/profile';
+import { toSiblings } from '@/core/rules/siblings';
 import { fetchProfile } from '@/src/services/auth-api';
-import type { Profile } from '@/src/types/profile';
 
 import { eraseCache, eraseStoredCache } from './cache-storage';
 import { isLinked, useAccess, useSession } from './family';

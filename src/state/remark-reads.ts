@@ -1,4 +1,4 @@
-import { distinct } from '@/src/domain/text';
+import { distinct } from '@/core/text/text';
 import { failureCode } from '@/src/services/failure';
 import { sendRemarkRead } from '@/src/services/student-api';
 

@@ -1,8 +1,8 @@
+import type { SignIn } from '@/core/api/profile';
 import { revokeSession } from '@/src/services/auth-api';
 import type { Failure, FailureCode } from '@/src/services/failure';
 import { clearNotifications } from '@/src/services/notifications';
 import { eraseToken, saveToken } from '@/src/services/token-store';
-import type { SignIn } from '@/src/types/profile';
 
 import { dismissBanner } from './banner';
 import { eraseCache } from './cache-storage';

@@ -1,12 +1,12 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
-import { monthOf, monthsApart, monthsOfYear } from '@/src/domain/calendar';
-import { schoolTime } from '@/src/domain/clock';
-import { distinct } from '@/src/domain/text';
+import type { Month } from '@/core/api/common';
+import type { DiaryEntries } from '@/core/api/diary';
+import { monthOf, monthsApart, monthsOfYear } from '@/core/schedule/calendar';
+import { schoolTime } from '@/core/schedule/clock';
+import { distinct } from '@/core/text/text';
 import { failureCode } from '@/src/services/failure';
 import { fetchVersions, monthResource, type Resource } from '@/src/services/student-api';
-import type { Month } from '@/src/types/common';
-import type { DiaryEntries } from '@/src/types/diary';
 
 import { CHECKED_AT } from './cache-format';
 import { isLinked, linkedStudents, useSession } from './family';

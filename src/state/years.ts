@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
-import type { Diary } from '@/src/domain/diary';
+import type { DiaryEntries } from '@/core/api/diary';
+import type { School } from '@/core/api/profile';
+import type { Timetable } from '@/core/api/timetable';
+import type { Diary } from '@/core/rules/diary';
 import { monthOfResource } from '@/src/services/student-api';
-import type { DiaryEntries } from '@/src/types/diary';
-import type { School } from '@/src/types/profile';
-import type { Timetable } from '@/src/types/timetable';
 
 import { queryClient } from './query-client';
 import { isStudentKey, scopeKey, type Scope } from './scope';

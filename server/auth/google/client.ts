@@ -2,7 +2,7 @@ import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import type { JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 
-import { ApiError } from '../../api-error';
+import { ApiError } from '../../http/api-error';
 
 const GOOGLE_ISSUER = 'https://accounts.google.com';
 const TIMEOUT_MS = 10_000;

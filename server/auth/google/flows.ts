@@ -1,7 +1,7 @@
-import { ApiError } from '../../api-error';
 import type { Tables } from '../../db/tables';
-import type { Services } from '../../services';
-import { instant, MINUTE_MS } from '../../time';
+import { instant, MINUTE_MS } from '../../db/time';
+import { ApiError } from '../../http/api-error';
+import type { Services } from '../../http/services';
 import { newSecret } from '../secrets';
 
 const FLOW_MS = 10 * MINUTE_MS;

@@ -2,10 +2,10 @@ import { generateKeyPair, SignJWT, decodeJwt, decodeProtectedHeader, UnsecuredJW
 import { OAuth2Server } from 'oauth2-mock-server';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { MINUTE_MS } from '../../db/time';
 import { account, OAK } from '../../testing/school';
 import { emptyServer, oakServer } from '../../testing/server';
 import type { Client } from '../../testing/server';
-import { MINUTE_MS } from '../../time';
 import { digest, newSecret } from '../secrets';
 
 const APP = 'schooldiary://signed-in';

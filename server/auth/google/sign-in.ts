@@ -1,10 +1,10 @@
-import type { SignIn } from '@/src/types/profile';
+import type { SignIn } from '@/core/api/profile';
 
-import { ApiError } from '../../api-error';
 import { findRows } from '../../db/bulk';
 import type { SchoolWrite } from '../../db/database';
 import type { Tables } from '../../db/tables';
-import type { Services } from '../../services';
+import { ApiError } from '../../http/api-error';
+import type { Services } from '../../http/services';
 import { findAccountByEmail, signIn } from '../sign-in';
 import { googleRefusal } from './client';
 import type { GoogleIdentity } from './client';

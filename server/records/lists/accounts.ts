@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { byId, chunksOf, idsOf } from '../../collections';
+import { byId, chunksOf, idsOf } from '@/core/collections';
+
 import { findRows, removeRows, ROWS_PER_STATEMENT, saveRows } from '../../db/bulk';
 import type { Tables } from '../../db/tables';
 import { eraseRequests } from '../../requests/erase';

@@ -1,4 +1,5 @@
-import { compareText } from '../../collections';
+import { compareText } from '@/core/collections';
+
 import { removeByKey } from '../../db/bulk';
 import { inParts, referencesTo, saveChanges } from '../context';
 import type { Load } from '../context';

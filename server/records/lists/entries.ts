@@ -1,11 +1,11 @@
-import { addDays, appliesOn } from '@/src/domain/calendar';
+import { byId, idsOf, sameFields } from '@/core/collections';
+import { addDays, appliesOn } from '@/core/schedule/calendar';
 
-import { classKey } from '../../classes';
-import { byId, idsOf, sameFields } from '../../collections';
 import { findRows, removeRows } from '../../db/bulk';
+import { classKey } from '../../db/classes';
 import { findHistories } from '../../db/histories';
 import type { Tables } from '../../db/tables';
-import { instant } from '../../time';
+import { instant } from '../../db/time';
 import { inParts, referencesTo, saveChanges } from '../context';
 import type { Change, Load } from '../context';
 import type { Row } from '../document';

@@ -1,9 +1,10 @@
-import { classKey } from '../../classes';
-import { chunksOf, sameFields } from '../../collections';
+import { chunksOf, sameFields } from '@/core/collections';
+
 import { findRows, saveRows } from '../../db/bulk';
+import { classKey } from '../../db/classes';
 import type { Histories } from '../../db/histories';
+import { formOn, nearestForm } from '../../db/spans';
 import type { Tables } from '../../db/tables';
-import { formOn, nearestForm } from '../../spans';
 import type { Load } from '../context';
 import type { Row } from '../document';
 

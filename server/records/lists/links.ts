@@ -1,4 +1,5 @@
-import { idsOf } from '../../collections';
+import { idsOf } from '@/core/collections';
+
 import { findRows, removeByKey, rowKey } from '../../db/bulk';
 import { referencesTo, saveChanges } from '../context';
 import type { Load } from '../context';

@@ -1,6 +1,7 @@
-import { byId, idsOf } from '../../collections';
+import { byId, idsOf } from '@/core/collections';
+
 import { findRows, removeRows } from '../../db/bulk';
-import { DAY_MS, instant } from '../../time';
+import { DAY_MS, instant } from '../../db/time';
 import { inParts, referencesTo, saveChanges } from '../context';
 import type { Load } from '../context';
 import { NEWS_DAYS } from '../effects';

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { SchoolWrite } from '../../db/database';
-import type { SchoolDetails } from '../../school-details';
+import type { SchoolDetails } from '../../db/school-details';
 import type { Load } from '../context';
 import { RecordsError } from '../document';
 import type { Records } from '../document';

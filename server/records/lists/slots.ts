@@ -1,9 +1,10 @@
-import { classKey } from '../../classes';
-import { groupBy } from '../../collections';
+import { groupBy } from '@/core/collections';
+
+import { classKey } from '../../db/classes';
 import { findHistories, replaceHistories } from '../../db/histories';
 import type { Histories } from '../../db/histories';
+import { LATEST } from '../../db/spans';
 import type { Span, Tables } from '../../db/tables';
-import { LATEST } from '../../spans';
 import { referencesTo } from '../context';
 import type { Load } from '../context';
 import type { Row } from '../document';

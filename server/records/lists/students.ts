@@ -1,4 +1,5 @@
-import { byId, groupBy, idsOf } from '../../collections';
+import { byId, groupBy, idsOf } from '@/core/collections';
+
 import { findRows, removeRows } from '../../db/bulk';
 import { findHistories, replaceHistories } from '../../db/histories';
 import type { Histories } from '../../db/histories';

@@ -1,4 +1,5 @@
-import { idsOf } from '../../collections';
+import { idsOf } from '@/core/collections';
+
 import { findRows, saveRows } from '../../db/bulk';
 import { saveChanges } from '../context';
 import type { Load } from '../context';

@@ -1,0 +1,84 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+
+import { AttendanceScreen } from '@/app/attendance';
+import { DashboardScreen } from '@/app/dashboard';
+import { DiaryScreen } from '@/app/diary';
+import { HomeworkScreen } from '@/app/homework';
+import { MoreScreen } from '@/app/more';
+import { RemarkScreen } from '@/app/remark';
+import { RemarksScreen } from '@/app/remarks';
+import { RequestScreen } from '@/app/request';
+import { RequestRemarkScreen } from '@/app/request-remark';
+import { RequestsScreen } from '@/app/requests';
+import { SearchScreen } from '@/app/search';
+import { SettingsScreen } from '@/app/settings';
+import { TimetableScreen } from '@/app/timetable';
+import { TabBar } from '@/components/layout/TabBar';
+import type { DiaryStackParams, MoreStackParams, TabParams } from '@/hooks/routes';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
+
+import { Prepared } from './Prepared';
+import { ScreenScope } from './ScreenScope';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+const DiaryStack = createNativeStackNavigator<DiaryStackParams>();
+const MoreStack = createNativeStackNavigator<MoreStackParams>();
+
+type Scene = { children: ReactElement };
+
+const scoped = ({ children }: Scene): ReactElement => <ScreenScope>{children}</ScreenScope>;
+const preparedFirst = ({ children }: Scene): ReactElement => (
+  <Prepared afterMs={400}>{children}</Prepared>
+);
+const prepared = ({ children }: Scene): ReactElement => (
+  <Prepared afterMs={1200}>{children}</Prepared>
+);
+const preparedScoped = (scene: Scene): ReactElement => prepared({ children: scoped(scene) });
+const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
+
+// Without a `header` of its own, a navigator loads and builds its default one even when hidden.
+const NO_HEADER = { headerShown: false, header: () => null } as const;
+const STILL = { ...NO_HEADER, animation: 'none' } as const;
+// `Prepared` decides when a tab is built.
+const TAB_OPTIONS = { ...NO_HEADER, lazy: false } as const;
+
+function DiaryTab(): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <DiaryStack.Navigator screenLayout={scoped} screenOptions={isMotionReduced ? STILL : NO_HEADER}>
+      <DiaryStack.Screen name="Diary" component={DiaryScreen} />
+      <DiaryStack.Screen name="Homework" component={HomeworkScreen} />
+      <DiaryStack.Screen name="Search" component={SearchScreen} />
+    </DiaryStack.Navigator>
+  );
+}
+
+function MoreTab(): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <MoreStack.Navigator screenLayout={scoped} screenOptions={isMotionReduced ? STILL : NO_HEADER}>
+      <MoreStack.Screen name="More" component={MoreScreen} />
+      {/* These two are tabs of one page, so neither slides in over the other. */}
+      <MoreStack.Screen name="Remarks" component={RemarksScreen} options={STILL} />
+      <MoreStack.Screen name="Requests" component={RequestsScreen} options={STILL} />
+      <MoreStack.Screen name="Remark" component={RemarkScreen} />
+      <MoreStack.Screen name="NewRequest" component={RequestRemarkScreen} />
+      <MoreStack.Screen name="Request" component={RequestScreen} />
+      <MoreStack.Screen name="Settings" component={SettingsScreen} />
+    </MoreStack.Navigator>
+  );
+}
+
+export function Navigators(): ReactNode {
+  return (
+    <Tabs.Navigator backBehavior="history" tabBar={tabBar} screenOptions={TAB_OPTIONS}>
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} layout={preparedScoped} />
+      <Tabs.Screen name="DiaryTab" component={DiaryTab} layout={preparedFirst} />
+      <Tabs.Screen name="Timetable" component={TimetableScreen} layout={preparedScoped} />
+      <Tabs.Screen name="Attendance" component={AttendanceScreen} layout={preparedScoped} />
+      <Tabs.Screen name="MoreTab" component={MoreTab} layout={prepared} />
+    </Tabs.Navigator>
+  );
+}

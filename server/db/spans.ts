@@ -1,0 +1,28 @@
+import type { SchoolDate } from '@/core/api/common';
+import { appliesOn } from '@/core/schedule/calendar';
+import type { AcademicYear } from '@/core/schedule/calendar';
+
+import type { Span } from './tables';
+
+export const EARLIEST = '0000-01-01';
+export const LATEST = '9999-12-31';
+
+export function spanOfYear(year: AcademicYear): Span {
+  return { validFrom: year.academicYearStart, validTo: year.academicYearEnd };
+}
+
+/** The dates that both hold, if any. */
+export function overlap(a: Span, b: Span): Span | undefined {
+  const validFrom = a.validFrom > b.validFrom ? a.validFrom : b.validFrom;
+  const validTo = a.validTo < b.validTo ? a.validTo : b.validTo;
+  return validFrom <= validTo ? { validFrom, validTo } : undefined;
+}
+
+export function formOn<T extends Span>(forms: readonly T[], date: SchoolDate): T | undefined {
+  return forms.find((form) => appliesOn(form, date));
+}
+
+/** Of forms in date order, the last to have begun by the date, or else the first. */
+export function nearestForm<T extends Span>(forms: readonly T[], date: SchoolDate): T | undefined {
+  return forms.findLast((form) => form.validFrom <= date) ?? forms[0];
+}
