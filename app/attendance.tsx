@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AttendanceRow } from '@/components/attendance/AttendanceRow';
 import { AttendanceSummary } from '@/components/attendance/AttendanceSummary';
 import { ListBody } from '@/components/layout/Body';
 import { Screen } from '@/components/layout/Screen';
-import { View } from '@/components/ui/base/View';
 import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Pending';
@@ -52,7 +51,6 @@ export function AttendanceScreen(): ReactNode {
             ) : null
           }
           firstRows={12}
-          filter={status}
         />
       ) : (
         <Pending what="the attendance" error={error} retry={retry} />

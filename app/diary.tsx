@@ -18,7 +18,6 @@ import type { DiaryStackParams } from '@/hooks/routes';
 import { useDiaryAround } from '@/hooks/use-diary';
 import { useDiaryDate } from '@/hooks/use-diary-date';
 import { useStudent } from '@/hooks/use-family';
-import { useQuickParams } from '@/hooks/use-quick-params';
 import { announce } from '@/src/services/announce';
 import { softShadow } from '@/src/theme/shadows';
 import { space } from '@/src/theme/spacing';
@@ -29,11 +28,11 @@ type Props = NativeStackScreenProps<DiaryStackParams, 'Diary'>;
 export function DiaryScreen({ navigation, route }: Props): ReactNode {
   const styles = useStyles();
   const student = useStudent();
-  const [params, setParams] = useQuickParams(route.params, navigation.setParams);
+  const { params } = route;
   const entryId = params?.entry;
 
   const turnTo = (day?: SchoolDate): void => {
-    setParams({ date: day, entry: undefined });
+    navigation.setParams({ date: day, entry: undefined });
     announce(day ? fullDate(day) : 'Back to today');
   };
   const { date, isHome, explanation } = useDiaryDate(params?.date, turnTo);

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 
 import { useSwitcher } from '@/src/state/switcher';
@@ -9,8 +8,6 @@ export type PageSlot = {
   index: number;
   /** False while it only holds the page's place. */
   isDrawn: boolean;
-  /** True for a neighbour that need not be painted yet. */
-  isDormant: boolean;
   takesInput: boolean;
 };
 
@@ -19,7 +16,6 @@ export function usePageWindow(open: number, lastIndex: number): PageSlot[] {
   const student = useStudent();
   const settled = useDeferredValue(open, -Infinity);
   const isSameStudent = useDeferredValue(student.id) === student.id;
-  const isInView = useDeferredValue(useIsFocused());
   // Under the switcher the neighbours are let go, so that a switch has only one page to change.
   const isCovered = useDeferredValue(useSwitcher((switcher) => switcher.isOpen));
 
@@ -30,7 +26,6 @@ export function usePageWindow(open: number, lastIndex: number): PageSlot[] {
   return Array.from({ length: last - first + 1 }, (_, i) => first + i).map((index) => ({
     index,
     isDrawn: index === open || (hasNeighbours && Math.abs(index - settled) <= 1),
-    isDormant: index !== open && !isInView,
     takesInput: index === anchor,
   }));
 }

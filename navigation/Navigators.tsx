@@ -19,7 +19,6 @@ import { TabBar } from '@/components/layout/TabBar';
 import type { DiaryStackParams, MoreStackParams, TabParams } from '@/hooks/routes';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
-import { Prepared } from './Prepared';
 import { ScreenScope } from './ScreenScope';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -29,20 +28,11 @@ const MoreStack = createNativeStackNavigator<MoreStackParams>();
 type Scene = { children: ReactElement };
 
 const scoped = ({ children }: Scene): ReactElement => <ScreenScope>{children}</ScreenScope>;
-const preparedFirst = ({ children }: Scene): ReactElement => (
-  <Prepared afterMs={400}>{children}</Prepared>
-);
-const prepared = ({ children }: Scene): ReactElement => (
-  <Prepared afterMs={1200}>{children}</Prepared>
-);
-const preparedScoped = (scene: Scene): ReactElement => prepared({ children: scoped(scene) });
 const tabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
 // Without a `header` of its own, a navigator loads and builds its default one even when hidden.
 const NO_HEADER = { headerShown: false, header: () => null } as const;
 const STILL = { ...NO_HEADER, animation: 'none' } as const;
-// `Prepared` decides when a tab is built.
-const TAB_OPTIONS = { ...NO_HEADER, lazy: false } as const;
 
 function DiaryTab(): ReactNode {
   const isMotionReduced = useReducedMotion();
@@ -73,12 +63,12 @@ function MoreTab(): ReactNode {
 
 export function Navigators(): ReactNode {
   return (
-    <Tabs.Navigator backBehavior="history" tabBar={tabBar} screenOptions={TAB_OPTIONS}>
-      <Tabs.Screen name="Dashboard" component={DashboardScreen} layout={preparedScoped} />
-      <Tabs.Screen name="DiaryTab" component={DiaryTab} layout={preparedFirst} />
-      <Tabs.Screen name="Timetable" component={TimetableScreen} layout={preparedScoped} />
-      <Tabs.Screen name="Attendance" component={AttendanceScreen} layout={preparedScoped} />
-      <Tabs.Screen name="MoreTab" component={MoreTab} layout={prepared} />
+    <Tabs.Navigator backBehavior="history" tabBar={tabBar} screenOptions={NO_HEADER}>
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} layout={scoped} />
+      <Tabs.Screen name="DiaryTab" component={DiaryTab} />
+      <Tabs.Screen name="Timetable" component={TimetableScreen} layout={scoped} />
+      <Tabs.Screen name="Attendance" component={AttendanceScreen} layout={scoped} />
+      <Tabs.Screen name="MoreTab" component={MoreTab} />
     </Tabs.Navigator>
   );
 }

@@ -1,29 +1,25 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
-import { outOfSight, selfContained } from '@/components/ui/platform-props';
 import type { LinkParams } from '@/hooks/routes';
 import { StudentContext, useActiveStudent, useFamily } from '@/hooks/use-family';
 import { chooseStudent } from '@/src/state/preferences';
 import { closeSwitcher } from '@/src/state/switcher';
 import { checkStudent } from '@/src/state/sync';
 import { showToast } from '@/src/state/toasts';
-import { ScreenThemeContext, useTheme } from '@/src/theme/theme';
 
 // Long enough for the screen to have painted first.
 const CHECK_DELAY_MS = 250;
 
 type Props = { children: ReactNode };
 
-/** Gives a screen its student and theme, obeys a link's `?student=`, and refreshes behind the screen. */
+/** Gives a screen its student, obeys a link's `?student=`, and refreshes behind the screen. */
 export function ScreenScope({ children }: Props): ReactNode {
   const navigation = useNavigation<{ setParams: (params: LinkParams) => void }>();
   const isFocused = useIsFocused();
   const { students } = useFamily();
   const active = useActiveStudent();
-  const theme = useTheme();
 
   const linkedId = (useRoute().params as LinkParams | undefined)?.student;
   const linked = students.find(({ id }) => id === linkedId);
@@ -38,7 +34,6 @@ export function ScreenScope({ children }: Props): ReactNode {
 
   // Screens out of sight catch up after the one in view has painted.
   const lateStudent = useDeferredValue(active);
-  const lateTheme = useDeferredValue(theme);
   const student = linked ?? (isFocused || !students.includes(lateStudent) ? active : lateStudent);
 
   useEffect(() => {
@@ -52,9 +47,9 @@ export function ScreenScope({ children }: Props): ReactNode {
 
   return (
     <StudentContext value={student}>
-      <ScreenThemeContext value={isFocused ? theme : lateTheme}>
-        <View style={[styles.screen, selfContained, !isFocused && outOfSight]}>{children}</View>
-      </ScreenThemeContext>
+      <View style={styles.screen} inert={!isFocused}>
+        {children}
+      </View>
     </StudentContext>
   );
 }

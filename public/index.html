@@ -23,61 +23,12 @@
       }
       body {
         overflow: hidden;
-        /* As on a phone, text has to opt in. */
-        -webkit-user-select: none;
-        user-select: none;
-      }
-      .selectable,
-      input,
-      textarea {
-        -webkit-user-select: text;
-        user-select: text;
       }
       #root {
         display: flex;
       }
-      /* React Native's defaults, for components/ui/base. `:where` lets any style override them. */
-      :where(.view, .words) {
-        box-sizing: border-box;
-        min-width: 0;
-        margin: 0;
-        padding: 0;
-        border: 0 solid;
-        background: none;
-        font: inherit;
-      }
-      :where(.view) {
-        position: relative;
-        display: flex;
-        flex-direction: column;
-        flex-shrink: 0;
-        align-content: flex-start;
-        align-items: stretch;
-        min-height: 0;
-      }
-      :where(.words) {
-        text-align: start;
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
-      }
-      :where(.clamped) {
-        display: -webkit-box;
-        -webkit-box-orient: vertical;
-        overflow: clip;
-      }
-      .pressable {
-        /* A layer of its own, so that dimming it needs no layout. */
-        isolation: isolate;
-      }
-      .pressable:enabled {
-        cursor: pointer;
-        touch-action: manipulation;
-      }
-      .pressable:enabled:active {
-        opacity: 0.6;
-      }
       :focus-visible {
-        outline: 3px solid var(--controlEdge);
+        outline: 3px solid var(--focus-ring);
         outline-offset: -1px;
       }
       #announcer {

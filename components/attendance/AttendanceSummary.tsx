@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { Row } from '@/components/ui/Row';
@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import type { AttendanceRecord } from '@/core/api/attendance';
 import { percentLabel, standing } from '@/core/rules/attendance';
 import { useFamily } from '@/hooks/use-family';
-import { useHasBeenOpen } from '@/hooks/use-has-been-open';
 import { space } from '@/src/theme/spacing';
 import { useTheme } from '@/src/theme/theme';
 import { themedStyles } from '@/src/theme/themed-styles';
@@ -23,7 +22,7 @@ export function AttendanceSummary({ records }: Props): ReactNode {
   const { colors } = useTheme();
   const threshold = useFamily().school.attendanceThreshold;
   // The charts are slow to draw, and the figure above them is what was asked for.
-  const hasPainted = useDeferredValue(useHasBeenOpen(), false);
+  const hasPainted = useDeferredValue(true, false);
   const result = standing(records, threshold);
   return (
     <>

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
-import { inertProps } from '@/components/ui/platform-props';
 import { Text } from '@/components/ui/Text';
 import type { AttendanceRecord } from '@/core/api/attendance';
 import { monthlyStanding, percentLabel } from '@/core/rules/attendance';
@@ -44,7 +42,7 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
         style={styles.chart}
         accessible
       >
-        <View {...inertProps(true)}>
+        <View aria-hidden inert>
           <BarChart
             data={months.map((month) => ({
               value: month.percent,

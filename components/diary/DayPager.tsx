@@ -1,13 +1,12 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
+  View,
   useWindowDimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
-import { inertProps, outOfSight, selfContained } from '@/components/ui/platform-props';
 import type { SchoolDate } from '@/core/api/common';
 import { addDays, daysBetween } from '@/core/schedule/calendar';
 import { useFamily } from '@/hooks/use-family';
@@ -71,8 +70,8 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
       {pages.map((page) => (
         <View
           key={page.index}
-          style={[{ width, height: '100%' }, selfContained, page.isDormant && outOfSight]}
-          {...inertProps(!page.takesInput)}
+          style={{ width, height: '100%' }}
+          inert={!page.takesInput}
           aria-hidden={page.index !== index}
         >
           {page.isDrawn && renderDay(addDays(academicYearStart, page.index))}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BellTag } from '@/components/timetable/BellTag';
-import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import { spokenPeriod, type BellState, type Period } from '@/core/schedule/timetable';
 import { space } from '@/src/theme/spacing';

@@ -1,8 +1,7 @@
 import { use, type ReactNode } from 'react';
-import { View as MeasurableView } from 'react-native';
+import { View } from 'react-native';
 
 import { HomeworkNote } from '@/components/homework/HomeworkNote';
-import { View } from '@/components/ui/base/View';
 import { SchoolText } from '@/components/ui/SchoolText';
 import { Text } from '@/components/ui/Text';
 import { substituteOf, taughtBy, type Lesson } from '@/core/rules/diary';
@@ -26,12 +25,7 @@ export function LessonView({ lesson, period, bell, children }: Props): ReactNode
   return (
     <View style={styles.lesson}>
       {isTarget && (
-        <MeasurableView
-          key={target?.id}
-          ref={target?.reveal}
-          testID="linked-entry"
-          style={styles.marker}
-        />
+        <View key={target?.id} ref={target?.reveal} testID="linked-entry" style={styles.marker} />
       )}
       <LessonHeading period={period} subject={lesson.subject} teacher={teacher} bell={bell} />
       {lesson.entries.map((entry, index) => {

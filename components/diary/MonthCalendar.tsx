@@ -1,7 +1,7 @@
 import { createContext, use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
-import { View } from '@/components/ui/base/View';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import type { Period } from '@/core/schedule/timetable';
 import { softShadow } from '@/src/theme/shadows';

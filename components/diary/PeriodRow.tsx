@@ -1,6 +1,6 @@
 import { use, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import type { Slot } from '@/core/api/timetable';
 import type { PagePeriod } from '@/core/rules/diary';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SchoolDate } from '@/core/api/common';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Row } from '@/components/ui/Row';
 import { SchoolText } from '@/components/ui/SchoolText';
 import { Tag } from '@/components/ui/Tag';

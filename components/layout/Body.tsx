@@ -1,7 +1,6 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { List, type ListProps } from '@/components/ui/base/List';
 import { Row } from '@/components/ui/Row';
 import { column, GUTTER, space } from '@/src/theme/spacing';
 
@@ -33,17 +32,42 @@ export function Body({ actions, contentStyle, ref, children }: BodyProps): React
   );
 }
 
+type ListProps<Item> = {
+  data: Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactElement | null;
+  empty?: ReactElement | null;
+  /** About a screenful. The rest is drawn after the first paint. */
+  firstRows: number;
+};
+
 /** The same for a list that may be long. */
-export function ListBody<Item>(list: Omit<ListProps<Item>, 'footer'>): ReactNode {
+export function ListBody<Item>({
+  data,
+  keyOf,
+  renderRow,
+  header,
+  empty,
+  firstRows,
+}: ListProps<Item>): ReactNode {
   const refreshControl = usePullToRefresh();
   return (
-    <List
-      {...list}
-      footer={
+    <FlatList
+      data={data}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={
         <Row centered>
           <RefreshButton />
         </Row>
       }
+      initialNumToRender={firstRows}
+      maxToRenderPerBatch={firstRows}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={bodyStyles.content}
     />

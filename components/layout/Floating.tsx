@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { column, GUTTER, row, space } from '@/src/theme/spacing';
 

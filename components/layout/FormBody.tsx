@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { useReveal } from '@/hooks/use-reveal';
 import { column, GUTTER, space } from '@/src/theme/spacing';
 

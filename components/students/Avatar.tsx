@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Text } from '@/components/ui/Text';
 import type { Sibling } from '@/core/rules/siblings';
 import { childColors } from '@/src/theme/colors';

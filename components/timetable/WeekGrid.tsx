@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Animated, type ScrollView } from 'react-native';
+import { Animated, View, type ScrollView } from 'react-native';
 
-import { View } from '@/components/ui/base/View';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { SchoolDate } from '@/core/api/common';

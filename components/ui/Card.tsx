@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { softShadow } from '@/src/theme/shadows';
 import { radius, space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
-import { View } from './base/View';
 import { Touchable, type Props as TouchableProps } from './Touchable';
 
 type Props = Omit<TouchableProps, 'onPress'> & {

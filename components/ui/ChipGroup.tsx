@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { GUTTER, radius, row, space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
-import { View } from './base/View';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

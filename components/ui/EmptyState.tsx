@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/src/theme/spacing';
 
-import { View } from './base/View';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

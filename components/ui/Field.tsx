@@ -1,12 +1,11 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { radius, space } from '@/src/theme/spacing';
 import { useTheme } from '@/src/theme/theme';
 import { themedStyles } from '@/src/theme/themed-styles';
 import { typography } from '@/src/theme/typography';
 
-import { View } from './base/View';
 import { Problem } from './Problem';
 import { Row } from './Row';
 import { Text } from './Text';

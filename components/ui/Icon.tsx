@@ -1,12 +1,10 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import type { ColorRole } from '@/src/theme/colors';
 import { fontFamily } from '@/src/theme/fonts';
 import { useInks } from '@/src/theme/inks';
-
-import { Words } from './base/Words';
 
 export type IconName = keyof typeof glyphs;
 
@@ -21,9 +19,9 @@ type Props = { name: IconName; size?: (typeof SIZES)[number]; color?: ColorRole 
 export function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
   const inks = useInks();
   return (
-    <Words aria-hidden allowFontScaling={false} style={[styles[size], inks[color]]}>
+    <Text aria-hidden allowFontScaling={false} style={[styles[size], inks[color]]}>
       {String.fromCodePoint(glyphs[name])}
-    </Words>
+    </Text>
   );
 }
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Tone } from '@/src/theme/colors';
 import { row, space } from '@/src/theme/spacing';
 import { useTints } from '@/src/theme/tints';
 
-import { View, type ViewProps } from './base/View';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

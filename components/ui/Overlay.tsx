@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import { Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { themedStyles } from '@/src/theme/themed-styles';
-
-import { View } from './base/View';
 
 type Props = {
   label: string;

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { row, space } from '@/src/theme/spacing';
-
-import { View, type ViewProps } from './base/View';
 
 type Props = ViewProps & { spread?: boolean; centered?: boolean };
 

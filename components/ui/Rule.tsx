@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { themedStyles } from '@/src/theme/themed-styles';
-
-import { View } from './base/View';
 
 export function Rule(): ReactNode {
   return <View style={useStyles().rule} />;

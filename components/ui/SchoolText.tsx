@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { splitLinks } from '@/core/text/links';
-import { themedStyles } from '@/src/theme/themed-styles';
 
-import { Link } from './base/Link';
 import { Button } from './Button';
+import { Link } from './Link';
 import { Text, type Props as TextProps } from './Text';
 
 const FOLDED_LINES = 4;
@@ -16,7 +16,6 @@ type Props = Omit<TextProps, 'children'> & { text: string; foldable?: boolean };
 
 /** What the school wrote, as plain text: selectable, with its line breaks, and with tappable links. */
 export function SchoolText({ text, foldable = true, ...rest }: Props): ReactNode {
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const isLong =
     foldable && (text.length > LONG_CHARACTERS || text.split('\n').length > LONG_LINES);
@@ -24,7 +23,7 @@ export function SchoolText({ text, foldable = true, ...rest }: Props): ReactNode
     <>
       <Text selectable numberOfLines={isLong && !isOpen ? FOLDED_LINES : undefined} {...rest}>
         {splitLinks(text).map((piece, index) =>
-          piece.isLink ? <Link key={index} url={piece.text} style={styles.link} /> : piece.text,
+          piece.isLink ? <Link key={index} url={piece.text} /> : piece.text,
         )}
       </Text>
       {isLong && (
@@ -41,7 +40,4 @@ export function SchoolText({ text, foldable = true, ...rest }: Props): ReactNode
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  link: { color: colors.info, textDecorationLine: 'underline' },
-  more: { alignSelf: 'flex-start' },
-}));
+const styles = StyleSheet.create({ more: { alignSelf: 'flex-start' } });

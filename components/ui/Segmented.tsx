@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import SwitchSelector from 'react-native-switch-selector';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { radius, TOUCH_TARGET } from '@/src/theme/spacing';
 import { useTheme } from '@/src/theme/theme';
 
-import { View } from './base/View';
 import type { Option } from './ChipGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

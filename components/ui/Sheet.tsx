@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, PanResponder, ScrollView, View as DraggableView } from 'react-native';
+import { Animated, Easing, PanResponder, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { column, GUTTER, radius, row, space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
-import { View } from './base/View';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Title } from './Title';
@@ -49,13 +48,13 @@ export function Sheet({ title, eyebrow, onClose, footer, children }: Props): Rea
           { paddingBottom: insets.bottom + space.lg, transform: [{ translateY: drop }] },
         ]}
       >
-        <DraggableView style={styles.head} {...drag.panHandlers}>
+        <View style={styles.head} {...drag.panHandlers}>
           <View style={styles.grip} />
           <View style={styles.titleRow}>
             <Title eyebrow={eyebrow} title={title} />
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-        </DraggableView>
+        </View>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>

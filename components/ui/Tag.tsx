@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/src/theme/colors';
 import { radius, space } from '@/src/theme/spacing';
 import { useTints } from '@/src/theme/tints';
 
-import { View } from './base/View';
 import { Text } from './Text';
 
 /** With no tone it is grey. */

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorRole } from '@/src/theme/colors';
 import { useInks } from '@/src/theme/inks';
 import { maxScaleOf, typography, type TextVariant } from '@/src/theme/typography';
 
-import { Words, type WordsProps } from './base/Words';
-
-export type Props = WordsProps & {
+export type Props = TextProps & {
   variant?: TextVariant;
   color?: ColorRole;
   /** In a row: take the room that is left, and wrap within it. */
@@ -27,7 +25,7 @@ export function Text({
 }: Props): ReactNode {
   const inks = useInks();
   return (
-    <Words
+    <NativeText
       maxFontSizeMultiplier={maxScaleOf(variant)}
       style={[
         typography[variant],

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { View } from './base/View';
 import { Text } from './Text';
 
 type Props = { eyebrow: string; title: string; small?: boolean };

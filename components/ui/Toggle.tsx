@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { radius, row, space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
-import { View } from './base/View';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

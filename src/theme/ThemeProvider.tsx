@@ -1,4 +1,4 @@
-import { useInsertionEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { themeSystemChrome } from './system-chrome';
@@ -9,7 +9,6 @@ type Props = { mode: ThemeMode; children: ReactNode };
 export function ThemeProvider({ mode, children }: Props): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = themes[mode === 'light' || mode === 'dark' ? mode : systemScheme];
-  // Before any child measures itself, or the browser would style the page twice.
-  useInsertionEffect(() => themeSystemChrome(mode, theme), [mode, theme]);
+  useLayoutEffect(() => themeSystemChrome(mode, theme), [mode, theme]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -1,10 +1,10 @@
 import type { Theme, ThemeMode } from './theme';
 
-/** Sets the page's colour variables, and themes the browser's toolbar, scrollbars and autofill. */
+/** Themes what the browser draws: its toolbar, scrollbars, autofill and the focus ring. */
 export function themeSystemChrome(_mode: ThemeMode, { scheme, colors }: Theme): void {
   const { style } = document.documentElement;
   style.colorScheme = scheme;
   style.backgroundColor = colors.ground;
-  for (const [role, color] of Object.entries(colors)) style.setProperty(`--${role}`, color);
+  style.setProperty('--focus-ring', colors.controlEdge);
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colors.ground);
 }

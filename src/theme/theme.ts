@@ -11,9 +11,7 @@ export const themes: Record<Scheme, Theme> = {
 };
 
 export const ThemeContext = createContext(themes.light);
-/** A screen's own copy. With one shared context, a change would visit hidden screens at once too. */
-export const ScreenThemeContext = createContext<Theme | null>(null);
 
 export function useTheme(): Theme {
-  return use(ScreenThemeContext) ?? use(ThemeContext);
+  return use(ThemeContext);
 }
