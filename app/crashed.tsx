@@ -4,13 +4,13 @@ import { Standalone } from '@/components/layout/Standalone';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { eraseCache } from '@/src/state/cache-storage';
-import { NO_SESSION, useSession } from '@/src/state/family';
+import { NO_FAMILY, useStoredFamily } from '@/src/state/family';
 
 type Props = { onRetry: () => void };
 
 export function CrashedScreen({ onRetry }: Props): ReactNode {
   const downloadAgain = (): void => {
-    useSession.setState(NO_SESSION);
+    useStoredFamily.setState(NO_FAMILY);
     void eraseCache(() => true).finally(onRetry);
   };
   return (

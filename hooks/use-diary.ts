@@ -7,7 +7,7 @@ import type { Schedule } from '@/core/schedule/timetable';
 import { monthResource } from '@/src/services/student-api';
 import { marksOf, useMarks } from '@/src/state/marks';
 import type { Scope } from '@/src/state/scope';
-import { diaryOf, useYears, yearOf, type Year } from '@/src/state/years';
+import { diaryOf, useYears, yearOf, type CachedYear } from '@/src/state/years';
 
 import { useFamily } from './use-family';
 import { useResource, type Loadable } from './use-resource';
@@ -23,7 +23,7 @@ export function useSchedule(scope: Scope): Loadable<Schedule> {
   return { data: timetable && { school, timetable, foldedSubjects }, error, retry };
 }
 
-export function useYear(scope: Scope): Year {
+export function useYear(scope: Scope): CachedYear {
   return useYears((years) => yearOf(years, scope));
 }
 

@@ -9,7 +9,7 @@ import { useIsInForeground } from '@/hooks/use-foreground';
 import { useHasSettled } from '@/hooks/use-has-settled';
 import { useUpkeep } from '@/hooks/use-upkeep';
 import { runClock } from '@/src/state/clock';
-import { useAccess, useSession, type Family } from '@/src/state/family';
+import { useAccess, useStoredFamily, type Family } from '@/src/state/family';
 
 import { AppNavigation } from './AppNavigation';
 import { forgetLaunchLink } from './launch-link';
@@ -42,7 +42,7 @@ function SignedIn({ family }: Props): ReactNode {
 /** Chooses between signing in and the app. Nothing of one session stays mounted into the next. */
 export function SessionGate(): ReactNode {
   const { token, endedBy } = useAccess();
-  const family = useSession((session) => session.family);
+  const family = useStoredFamily((session) => session.family);
   if (!token) return endedBy === 'school_inactive' ? <InactiveSchoolScreen /> : <SignInScreen />;
   return family ? <SignedIn family={family} /> : <LoadingProfileScreen />;
 }

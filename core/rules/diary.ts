@@ -46,11 +46,13 @@ export function subjectOf(entry: Entry): string {
   return entry.subject ?? 'Other';
 }
 
-export type Year = Pick<Diary, 'months'>;
+export type DiaryMonths = Pick<Diary, 'months'>;
 
 /** Works something out once for each state of a year, which is replaced and never changed in place. */
-export function perYear<Result>(work: (year: Year) => Result): (year: Year) => Result {
-  const results = new WeakMap<Year['months'], Result>();
+export function perYear<Result>(
+  work: (year: DiaryMonths) => Result,
+): (year: DiaryMonths) => Result {
+  const results = new WeakMap<DiaryMonths['months'], Result>();
   return (year) => {
     const result = results.get(year.months) ?? work(year);
     results.set(year.months, result);

@@ -43,7 +43,7 @@ export function dueLabel({ homeworkDue }: Homework, today: SchoolDate): string {
 const allHomework = perYear((year) => allEntries(year).filter(hasHomework));
 
 /** The student's own homework that has been set by today. */
-function setHomework(
+function homeworkSoFar(
   diary: Diary,
   today: SchoolDate,
   wanted: (entry: Entry) => boolean,
@@ -54,13 +54,13 @@ function setHomework(
 }
 
 export function homeworkDueOn(diary: Diary, dates: SchoolDate[], today: SchoolDate): Homework[] {
-  return setHomework(diary, today, ({ homeworkDue }) => dates.includes(homeworkDue ?? ''));
+  return homeworkSoFar(diary, today, ({ homeworkDue }) => dates.includes(homeworkDue ?? ''));
 }
 
 /** What the Homework list holds, "Earlier" included. */
 export function listedHomework(diary: Diary, today: SchoolDate): Homework[] {
   const oldest = addDays(today, -EARLIER_DAYS);
-  return setHomework(diary, today, (entry) => (entry.homeworkDue ?? entry.date) >= oldest);
+  return homeworkSoFar(diary, today, (entry) => (entry.homeworkDue ?? entry.date) >= oldest);
 }
 
 function earlierTest(today: SchoolDate): (homework: Homework) => boolean {

@@ -2,7 +2,7 @@ import type { Entry } from '@/core/api/diary';
 import { alphabetical, plainLetters } from '@/core/text/letters';
 import { distinct } from '@/core/text/text';
 
-import { allEntries, subjectOf, type Year } from './diary';
+import { allEntries, subjectOf, type DiaryMonths } from './diary';
 
 // Entries are never changed in place, so each is prepared once however much is typed.
 const preparedText = new WeakMap<Entry, string>();
@@ -21,7 +21,7 @@ function wordsOf(query: string): string[] {
 }
 
 /** Entries whose topic or homework holds every word, newest first. */
-export function searchDiary(year: Year, query: string, subject?: string): Entry[] {
+export function searchDiary(year: DiaryMonths, query: string, subject?: string): Entry[] {
   const words = wordsOf(query);
   if (words.length === 0 && subject === undefined) return [];
   return allEntries(year)
@@ -33,7 +33,7 @@ export function searchDiary(year: Year, query: string, subject?: string): Entry[
     .reverse();
 }
 
-export function writtenSubjects(year: Year): string[] {
+export function writtenSubjects(year: DiaryMonths): string[] {
   return distinct(allEntries(year).map(subjectOf)).sort(alphabetical);
 }
 

@@ -6,12 +6,12 @@ import { ApiError } from '../http/api-error';
 import type { Caller } from './caller';
 
 /** A student whom the caller may see. Reads take one of these, never a bare id. */
-export type LinkedStudent = Pick<Tables['students'], 'id' | 'name' | 'rollNo'> & {
+export type VisibleStudent = Pick<Tables['students'], 'id' | 'name' | 'rollNo'> & {
   memberships: Tables['memberships'][];
 };
 
 /** The one place that decides whom an account may see. In the order of their first load. */
-export function linkedStudents(caller: Caller): Promise<LinkedStudent[]> {
+export function visibleStudents(caller: Caller): Promise<VisibleStudent[]> {
   const { sql, schoolId, accountId } = caller;
   return caller.remember(['students', accountId], async () => {
     const students = await sql
@@ -39,8 +39,8 @@ export async function requireStudent(
   caller: Caller,
   studentId: string | undefined,
   refusal: 'access_denied' | 'not_found' = 'access_denied',
-): Promise<LinkedStudent> {
-  const student = (await linkedStudents(caller)).find(({ id }) => id === studentId);
+): Promise<VisibleStudent> {
+  const student = (await visibleStudents(caller)).find(({ id }) => id === studentId);
   if (!student) throw new ApiError(refusal);
   return student;
 }

@@ -1,7 +1,7 @@
 import type { EventPage, SchoolEvent } from '@/core/api/events';
 import { idsOf } from '@/core/collections';
 
-import { linkedStudents } from '../auth/access';
+import { visibleStudents } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { authenticate } from '../auth/sessions';
 import type { Services } from '../http/services';
@@ -29,7 +29,7 @@ async function eventsAfter(caller: Caller, after: number): Promise<SchoolEvent[]
     .orderBy('sequence')
     .orderBy('position')
     .execute();
-  const visible = new Set([null, ...idsOf(await linkedStudents(caller))]);
+  const visible = new Set([null, ...idsOf(await visibleStudents(caller))]);
   const events = rows.map((row) => JSON.parse(row.event) as SchoolEvent);
   return withoutRepeats(events.filter((event) => visible.has(event.studentId)));
 }

@@ -1,12 +1,12 @@
 import type { Attendance } from '@/core/api/attendance';
 
-import type { LinkedStudent } from '../auth/access';
+import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
 import { academicYearOf } from './school';
 
-export function readAttendance(caller: Caller, student: LinkedStudent): Promise<Answer> {
+export function readAttendance(caller: Caller, student: VisibleStudent): Promise<Answer> {
   return caller.remember(['attendance', student.id], async () => {
     const year = await academicYearOf(caller);
     const records = await caller.sql

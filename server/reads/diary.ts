@@ -3,7 +3,7 @@ import type { DiaryEntries, Entry } from '@/core/api/diary';
 import { compareText, idsOf } from '@/core/collections';
 import { appliesOn, monthOf } from '@/core/schedule/calendar';
 
-import type { LinkedStudent } from '../auth/access';
+import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { classKey, isTakenBy, takersOf } from '../db/classes';
 import { overlap } from '../db/spans';
@@ -58,7 +58,7 @@ function classMonth(caller: Caller, schoolClass: SchoolClass, month: Month): Pro
 }
 
 /** The span lies within one month. */
-async function entriesIn(caller: Caller, student: LinkedStudent, span: Span): Promise<Entry[]> {
+async function entriesIn(caller: Caller, student: VisibleStudent, span: Span): Promise<Entry[]> {
   const inYear = overlap(span, await academicYearOf(caller));
   const entries: Entry[] = [];
   for (const membership of student.memberships) {
@@ -80,7 +80,7 @@ export function answerWith(caller: Caller, entries: Entry[]): Promise<Answer> {
 
 export function entriesOfDay(
   caller: Caller,
-  student: LinkedStudent,
+  student: VisibleStudent,
   date: SchoolDate,
 ): Promise<Entry[]> {
   return entriesIn(caller, student, { validFrom: date, validTo: date });
@@ -88,7 +88,7 @@ export function entriesOfDay(
 
 export function entriesOfMonth(
   caller: Caller,
-  student: LinkedStudent,
+  student: VisibleStudent,
   month: Month,
 ): Promise<Entry[]> {
   return entriesIn(caller, student, spanOfMonth(month));

@@ -1,6 +1,6 @@
 import type { Account, Profile } from '@/core/api/profile';
 
-import { linkedStudents } from '../auth/access';
+import { visibleStudents } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { nearestForm } from '../db/spans';
 import { dateAt } from '../db/time';
@@ -21,7 +21,7 @@ function readAccount({ sql, schoolId, accountId, remember }: Caller): Promise<Ac
 export async function readProfile(caller: Caller): Promise<Profile> {
   const school = await readSchool(caller);
   const today = dateAt(school.timeZone, caller.now);
-  const students = (await linkedStudents(caller)).flatMap(({ id, name, rollNo, memberships }) => {
+  const students = (await visibleStudents(caller)).flatMap(({ id, name, rollNo, memberships }) => {
     const current = nearestForm(memberships, today);
     if (!current) return [];
     return {

@@ -2,7 +2,7 @@ import type { Remarks } from '@/core/api/remarks';
 import { compareText } from '@/core/collections';
 
 import { requireStudent } from '../auth/access';
-import type { LinkedStudent } from '../auth/access';
+import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { findRows } from '../db/bulk';
 import { teacherName } from '../db/teacher-name';
@@ -14,7 +14,7 @@ import type { Answer } from './answer';
 /** Not cached: read marks change without a load. */
 export async function readRemarks(
   { sql, schoolId, accountId }: Caller,
-  student: LinkedStudent,
+  student: VisibleStudent,
 ): Promise<Answer> {
   const remarks = await sql
     .selectFrom('remarks')

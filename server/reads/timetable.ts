@@ -1,7 +1,7 @@
 import type { Holiday, Slot, Teacher, Timetable } from '@/core/api/timetable';
 import { compareText } from '@/core/collections';
 
-import type { LinkedStudent } from '../auth/access';
+import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { findRows } from '../db/bulk';
 import { classKey, isTakenBy, takersOf } from '../db/classes';
@@ -35,7 +35,7 @@ function inWeekOrder(a: Slot, b: Slot): number {
   );
 }
 
-async function slotsOf(caller: Caller, student: LinkedStudent): Promise<Slot[]> {
+async function slotsOf(caller: Caller, student: VisibleStudent): Promise<Slot[]> {
   const year = await academicYearOf(caller);
   const slots: Slot[] = [];
   for (const membership of student.memberships) {
@@ -80,14 +80,14 @@ function holidaysOf(caller: Caller): Promise<Holiday[]> {
 
 export async function findStudentTeacher(
   caller: Caller,
-  student: LinkedStudent,
+  student: VisibleStudent,
   teacherId: string,
 ): Promise<Tables['teachers'] | undefined> {
   const teachers = await teachersOf(caller, await slotsOf(caller, student));
   return teachers.find(({ id }) => id === teacherId);
 }
 
-export function readTimetable(caller: Caller, student: LinkedStudent): Promise<Answer> {
+export function readTimetable(caller: Caller, student: VisibleStudent): Promise<Answer> {
   return caller.remember(['timetable', student.id], async () => {
     const slots = await slotsOf(caller, student);
     const teachers: Teacher[] = (await teachersOf(caller, slots))

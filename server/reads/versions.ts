@@ -2,7 +2,7 @@ import type { Month } from '@/core/api/common';
 import type { Versions } from '@/core/api/diary';
 import { datesBetween, monthOf } from '@/core/schedule/calendar';
 
-import type { LinkedStudent } from '../auth/access';
+import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { plainAnswer } from './answer';
 import type { Answer } from './answer';
@@ -22,7 +22,7 @@ function monthsOfYear(caller: Caller): Promise<Month[]> {
 
 function recordVersions(
   caller: Caller,
-  student: LinkedStudent,
+  student: VisibleStudent,
 ): Promise<Omit<Versions, 'remarks' | 'requests'>> {
   return caller.remember(['versions', student.id], async () => {
     const months: Versions['months'] = {};
@@ -39,7 +39,7 @@ function recordVersions(
 }
 
 /** Taken from the reads themselves, so that the two cannot disagree. */
-export async function readVersions(caller: Caller, student: LinkedStudent): Promise<Answer> {
+export async function readVersions(caller: Caller, student: VisibleStudent): Promise<Answer> {
   return plainAnswer({
     ...(await recordVersions(caller, student)),
     remarks: (await readRemarks(caller, student)).version,

@@ -3,7 +3,6 @@ import { findSchoolDetails } from '../db/school-details';
 import { spanOfYear } from '../db/spans';
 import { dateAt, realClock } from '../db/time';
 import type { Clock } from '../db/time';
-import { announce } from './announce';
 import type { Load } from './context';
 import type { ListName } from './document';
 import { Effects } from './effects';
@@ -17,6 +16,7 @@ import { loadSchool, mergeSchool } from './lists/school';
 import { loadSlots } from './lists/slots';
 import { loadStudents } from './lists/students';
 import { loadTeachers } from './lists/teachers';
+import { raiseLoadEvents } from './load-events';
 import { parseRecords } from './parse';
 import { passwordHashesFor } from './password-hashes';
 import { Problems } from './problems';
@@ -72,7 +72,7 @@ async function apply(write: SchoolWrite, prepared: Prepared, now: Date): Promise
   load.problems.throwIfAny();
   if (!changedAnything(load.result)) throw new Discard();
 
-  if (stored) await announce(load);
+  if (stored) await raiseLoadEvents(load);
   await write.sql
     .updateTable('schools')
     .set({ revision: write.sequence })

@@ -4,7 +4,7 @@ import type { NewRequest, RemarkRequest } from '@/core/api/requests';
 import { canDeleteRequest, followUpProblem, requestProblems } from '@/core/rules/requests';
 
 import { requireStudent } from '../auth/access';
-import type { LinkedStudent } from '../auth/access';
+import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { instant } from '../db/time';
 import { ApiError } from '../http/api-error';
@@ -23,7 +23,7 @@ async function requireOwnThread(caller: Caller, id: string): Promise<RemarkReque
 
 async function addressedTeacher(
   caller: Caller,
-  student: LinkedStudent,
+  student: VisibleStudent,
   draft: NewRequest,
 ): Promise<string | null> {
   if (draft.recipientType === 'admin') return null;

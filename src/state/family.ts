@@ -18,13 +18,13 @@ type Access = {
 
 export const useAccess = create<Access>(() => ({ token: null, endedBy: null }));
 
-type Session = { family: Family | null; eventCursor: string | null };
+type StoredFamily = { family: Family | null; eventCursor: string | null };
 
-export const NO_SESSION: Session = { family: null, eventCursor: null };
-export const useSession = stored<Session>('session', NO_SESSION);
+export const NO_FAMILY: StoredFamily = { family: null, eventCursor: null };
+export const useStoredFamily = stored<StoredFamily>('session', NO_FAMILY);
 
 export function linkedStudents(): LinkedStudent[] {
-  return useSession.getState().family?.students ?? [];
+  return useStoredFamily.getState().family?.students ?? [];
 }
 
 export function isLinked({ account, id }: Scope): boolean {

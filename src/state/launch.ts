@@ -9,7 +9,7 @@ import { eraseToken, readToken } from '@/src/services/token-store';
 
 import { eraseStoredCache, persistCache, restoreCache } from './cache-storage';
 import { useDrafts } from './drafts';
-import { isLinked, linkedStudents, NO_SESSION, useAccess, useSession } from './family';
+import { isLinked, linkedStudents, NO_FAMILY, useAccess, useStoredFamily } from './family';
 import { useMarks } from './marks';
 import { usePreferences } from './preferences';
 import { useUnsentReads } from './remark-reads';
@@ -25,7 +25,7 @@ async function restoreSession(): Promise<void> {
   const token = await readToken();
   // Also finishes a sign-out that was cut short.
   if (!token) {
-    if (useSession.getState().family) useSession.setState(NO_SESSION);
+    if (useStoredFamily.getState().family) useStoredFamily.setState(NO_FAMILY);
     await eraseStoredCache(() => true);
   }
   useAccess.setState({ token });
@@ -37,7 +37,7 @@ async function restore(): Promise<void> {
   connectClient({ token: () => useAccess.getState().token, onFailure: handleFailure });
   onlineManager.setEventListener(watchConnection);
   followCache();
-  const stores = [usePreferences, useSession, useMarks, useDrafts, useUnsentReads];
+  const stores = [usePreferences, useStoredFamily, useMarks, useDrafts, useUnsentReads];
   await Promise.all(stores.map((store) => store.persist.rehydrate()));
   // Storage that cannot be read costs the offline copy, never the launch.
   await restoreSession().catch(console.warn);

@@ -4,17 +4,17 @@ import { distinct } from '@/core/text/text';
 import { EventLogChannel, type EventCursor } from '@/src/services/push-channel';
 
 import { showBanner } from './banner';
-import { linkedStudents, useSession, type LinkedStudent } from './family';
+import { linkedStudents, useStoredFamily, type LinkedStudent } from './family';
 import { marksOf, useMarks } from './marks';
 import { usePreferences } from './preferences';
 import { refreshFamily, refreshStudent } from './sync';
 import { useYears, yearOf } from './years';
 
 export const eventCursor: EventCursor = {
-  get: () => useSession.getState().eventCursor,
+  get: () => useStoredFamily.getState().eventCursor,
   set: (cursor) => {
-    const { family, eventCursor: held } = useSession.getState();
-    if (family && cursor !== held) useSession.setState({ eventCursor: cursor });
+    const { family, eventCursor: held } = useStoredFamily.getState();
+    if (family && cursor !== held) useStoredFamily.setState({ eventCursor: cursor });
   },
 };
 
@@ -32,7 +32,7 @@ export function isWorthTelling(event: SchoolEvent): event is Notice {
   if (event.kind === 'changed' || !student) return false;
   if (!usePreferences.getState().notify[event.kind]) return false;
 
-  const school = useSession.getState().family?.school;
+  const school = useStoredFamily.getState().family?.school;
   const { timetable } = yearOf(useYears.getState(), student);
   if (event.kind !== 'homework' || !school || !timetable) return true;
   const { foldedSubjects } = marksOf(useMarks.getState(), student);

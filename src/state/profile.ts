@@ -5,7 +5,7 @@ import { toSiblings } from '@/core/rules/siblings';
 import { fetchProfile } from '@/src/services/auth-api';
 
 import { eraseCache, eraseStoredCache } from './cache-storage';
-import { isLinked, useAccess, useSession } from './family';
+import { isLinked, useAccess, useStoredFamily } from './family';
 import { chooseStudent, usePreferences } from './preferences';
 import { queryClient } from './query-client';
 import { accountKey, isStudentKey } from './scope';
@@ -20,7 +20,7 @@ export function forgetDenials(): void {
 }
 
 export function acceptProfile({ account, school, students }: Profile): void {
-  const before = useSession.getState().family;
+  const before = useStoredFamily.getState().family;
   const allowed = students.filter(({ id }) => !deniedIds.has(id));
   const siblings = toSiblings(allowed, before?.students ?? []);
   const family = replaceEqualDeep(before, {
@@ -29,7 +29,7 @@ export function acceptProfile({ account, school, students }: Profile): void {
     students: siblings.map((sibling) => ({ ...sibling, account: accountKey(account) })),
   });
   if (family === before) return;
-  useSession.setState({ family });
+  useStoredFamily.setState({ family });
 
   // Pinning the choice keeps a child who is linked later from taking over the screen.
   const { activeStudentId } = usePreferences.getState();
@@ -64,7 +64,7 @@ export async function reloadProfile(): Promise<void> {
 
 /** The server refused this student: drop them at once, then ask who is still linked. */
 export function denyStudent(studentId: string): void {
-  const { family } = useSession.getState();
+  const { family } = useStoredFamily.getState();
   if (!family || deniedIds.has(studentId)) return;
   deniedIds.add(studentId);
   acceptProfile(family);

@@ -7,7 +7,7 @@ import { eraseToken, saveToken } from '@/src/services/token-store';
 import { dismissBanner } from './banner';
 import { eraseCache } from './cache-storage';
 import { eraseDrafts, isDraftOf } from './drafts';
-import { NO_SESSION, useAccess, useSession } from './family';
+import { NO_FAMILY, useAccess, useStoredFamily } from './family';
 import { chooseStudent } from './preferences';
 import { acceptProfile, denyStudent, forgetDenials } from './profile';
 import { queryClient } from './query-client';
@@ -22,18 +22,18 @@ const SESSION_ENDERS: FailureCode[] = ['unauthenticated', 'account_disabled', 's
 export async function startSession({ accessToken, profile }: SignIn): Promise<void> {
   await keep('token', () => saveToken(accessToken));
   // An earlier session's profile is still here if its token could not be read at launch.
-  useSession.setState(NO_SESSION);
+  useStoredFamily.setState(NO_FAMILY);
   acceptProfile(profile);
   useAccess.setState({ token: accessToken, endedBy: null });
 }
 
 /** Leaves the next person on this phone nothing to see. Preferences and marks stay. */
 async function endSession(endedBy: FailureCode | null): Promise<void> {
-  const account = useSession.getState().family?.account;
+  const account = useStoredFamily.getState().family?.account;
   useAccess.setState({ token: null, endedBy });
   const erasing = [eraseToken(), eraseCache(() => true), clearNotifications()];
   queryClient.clear();
-  useSession.setState(NO_SESSION);
+  useStoredFamily.setState(NO_FAMILY);
   useUnsentReads.setState({}, true);
   // An expired session is not the writer's choice, so their drafts wait for the next sign-in.
   if (account && endedBy !== 'unauthenticated') {

@@ -9,7 +9,7 @@ import { failureCode } from '@/src/services/failure';
 import { fetchVersions, monthResource, type Resource } from '@/src/services/student-api';
 
 import { CHECKED_AT } from './cache-format';
-import { isLinked, linkedStudents, useSession } from './family';
+import { isLinked, linkedStudents, useStoredFamily } from './family';
 import { forgetDenials, reloadProfile } from './profile';
 import { queryClient, resourceQuery } from './query-client';
 import { sendUnsentReads } from './remark-reads';
@@ -30,7 +30,7 @@ async function bringUpTo(scope: Scope, name: Resource, version: string): Promise
 }
 
 function monthsNearestFirst(scope: Scope): Month[] {
-  const school = useSession.getState().family?.school;
+  const school = useStoredFamily.getState().family?.school;
   if (!school) return [];
   const current = monthOf(schoolTime(Date.now(), school.utcOffsets).date);
   const held = yearOf(useYears.getState(), scope).months.keys();

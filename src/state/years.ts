@@ -9,23 +9,27 @@ import { monthOfResource } from '@/src/services/student-api';
 import { queryClient } from './query-client';
 import { isStudentKey, scopeKey, type Scope } from './scope';
 
-export type Year = { timetable?: Timetable; months: Diary['months'] };
+export type CachedYear = { timetable?: Timetable; months: Diary['months'] };
 
-const NO_YEAR: Year = { months: new Map() };
+const NO_YEAR: CachedYear = { months: new Map() };
 
 /** Each student's cached timetable and months as one value, so a screen subscribes once, not twelve times. */
-export const useYears = create<Record<string, Year>>(() => ({}));
+export const useYears = create<Record<string, CachedYear>>(() => ({}));
 
-export function yearOf(years: Record<string, Year>, scope: Scope): Year {
+export function yearOf(years: Record<string, CachedYear>, scope: Scope): CachedYear {
   return years[scopeKey(scope)] ?? NO_YEAR;
 }
 
-export function diaryOf(school: School, year: Year, foldedSubjects: string[]): Diary | undefined {
+export function diaryOf(
+  school: School,
+  year: CachedYear,
+  foldedSubjects: string[],
+): Diary | undefined {
   const { timetable, months } = year;
   return timetable && { school, timetable, months, foldedSubjects };
 }
 
-function withMonth(year: Year, month: string, data?: DiaryEntries): Year {
+function withMonth(year: CachedYear, month: string, data?: DiaryEntries): CachedYear {
   if (year.months.get(month) === data?.entries) return year;
   const others = [...year.months].filter(([held]) => held !== month);
   const months = data ? [...others, [month, data.entries] as const] : others;

@@ -31,7 +31,7 @@ function changedStudents({ effects, year }: Load, memberships: Membership[]): Se
 }
 
 /** Turns a load's effects into events for the accounts that they concern. */
-export async function announce(load: Load): Promise<void> {
+export async function raiseLoadEvents(load: Load): Promise<void> {
   const { sql, schoolId, effects } = load;
   const memberships = await sql
     .selectFrom('memberships')
