@@ -37,3 +37,14 @@ export function sameFields<T extends object>(a: T, b: T): boolean {
 export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
+
+/** Works something out once for each value that is replaced, never changed in place. */
+export function oncePer<Key extends object, Result>(
+  work: (key: Key) => Result,
+): (key: Key) => Result {
+  const results = new WeakMap<Key, Result>();
+  return (key) => {
+    if (!results.has(key)) results.set(key, work(key));
+    return results.get(key) as Result;
+  };
+}

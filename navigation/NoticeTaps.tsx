@@ -12,11 +12,17 @@ export function NoticeTaps(): null {
     () =>
       pushChannel.onTap((notice) => {
         closeSwitcher();
-        const { studentId: student, itemId } = notice;
+        const student = notice.studentId;
         if (!studentOf(notice)) showToast('Access denied');
-        else if (notice.kind === 'homework')
-          open.diary('Diary', { student, date: notice.date, entry: itemId });
-        else open.more(notice.kind === 'remark' ? 'Remark' : 'Request', { student, id: itemId });
+        else if (notice.kind === 'timetable')
+          open.diary('Diary', { student, date: notice.lessons[0]?.date });
+        else if (notice.kind === 'homework' || notice.kind === 'test')
+          open.diary('Diary', { student, date: notice.date, entry: notice.itemId });
+        else
+          open.more(notice.kind === 'remark' ? 'Remark' : 'Request', {
+            student,
+            id: notice.itemId,
+          });
       }),
     [open],
   );

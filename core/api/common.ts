@@ -7,6 +7,12 @@ export const bellTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use
 export const instantSchema = z.iso.datetime({ offset: true });
 export const versionSchema = z.string().describe('Opaque. Changes whenever the content does.');
 
+/** Dates, both included. Null is an open end. */
+export const validitySchema = z.object({
+  validFrom: schoolDateSchema.nullable(),
+  validTo: schoolDateSchema.nullable(),
+});
+
 export const errorCodeSchema = z.enum([
   'invalid',
   'unauthenticated',
@@ -32,5 +38,6 @@ export type SchoolDate = string;
 export type Month = string;
 /** `HH:mm` on the school's clock. */
 export type BellTime = string;
+export type Validity = z.infer<typeof validitySchema>;
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 export type ErrorBody = z.infer<typeof errorSchema>;

@@ -10,6 +10,7 @@ export const entrySchema = z.object({
   topic: z.string(),
   homework: z.string().nullable(),
   homeworkDue: schoolDateSchema.nullable(),
+  test: z.boolean().describe('The lesson is a test.'),
   teacherId: idSchema.nullable(),
   teacherName: z.string().nullable(),
   updatedAt: instantSchema,

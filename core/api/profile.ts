@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, schoolDateSchema } from './common';
+import { idSchema, instantSchema, schoolDateSchema, validitySchema } from './common';
 
 export const accountSchema = z.object({
   id: idSchema,
@@ -33,6 +33,9 @@ export const studentSchema = z.object({
   className: z.string(),
   section: z.string(),
   rollNo: z.string(),
+  classes: z
+    .array(validitySchema.extend({ className: z.string(), section: z.string() }))
+    .describe('The class on each date, oldest first, planned moves included.'),
 });
 
 export const profileSchema = z.object({

@@ -11,5 +11,9 @@ export function noticeText(notice: Notice, childName: string): NoticeText {
       return { title: `New reply about ${childName}`, body: 'The school answered your request.' };
     case 'homework':
       return { title: `New homework for ${childName}`, body: notice.subject ?? 'Tap to see it.' };
+    case 'test':
+      return { title: `New test for ${childName}`, body: notice.subject ?? 'Tap to see it.' };
+    case 'timetable':
+      return { title: `Timetable change for ${childName}`, body: 'Tap to see the day.' };
   }
 }

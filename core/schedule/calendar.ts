@@ -1,4 +1,4 @@
-import type { Month, SchoolDate } from '@/core/api/common';
+import type { Month, SchoolDate, Validity } from '@/core/api/common';
 import type { School } from '@/core/api/profile';
 
 const DAY_MS = 86_400_000;
@@ -41,9 +41,13 @@ export function datesBetween(first: SchoolDate, last: SchoolDate): SchoolDate[] 
   return Array.from({ length: dayNumber(last) - start + 1 }, (_, i) => dateOfDayNumber(start + i));
 }
 
+export function mondayOf(date: SchoolDate): SchoolDate {
+  return addDays(date, 1 - weekdayOf(date));
+}
+
 /** Monday to Sunday of the week that holds the date. */
 export function weekOf(date: SchoolDate): SchoolDate[] {
-  const monday = addDays(date, 1 - weekdayOf(date));
+  const monday = mondayOf(date);
   return datesBetween(monday, addDays(monday, 6));
 }
 
@@ -66,10 +70,7 @@ export function nearestInYear(date: SchoolDate, year: AcademicYear): SchoolDate 
 }
 
 /** Whether the date lies in an inclusive span whose open ends are null. */
-export function appliesOn(
-  span: { validFrom: SchoolDate | null; validTo: SchoolDate | null },
-  date: SchoolDate,
-): boolean {
+export function appliesOn(span: Validity, date: SchoolDate): boolean {
   return (span.validFrom ?? date) <= date && date <= (span.validTo ?? date);
 }
 

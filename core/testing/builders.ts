@@ -34,6 +34,12 @@ export function slot(id, weekday, period, subject, more = {}) {
     validFrom: null,
     validTo: null,
     assigned: false,
+    lastPeriod: period,
+    kind: 'lesson',
+    week: null,
+    shortName: null,
+    group: null,
+    room: null,
     ...more,
   };
 }
@@ -47,6 +53,7 @@ export function entry(id, slotId, date, more = {}) {
     topic: `Topic ${id}`,
     homework: null,
     homeworkDue: null,
+    test: false,
     teacherId: 'rao',
     teacherName: 'Mrs Rao',
     updatedAt: '2027-01-01T00:00:00Z',

@@ -2,8 +2,9 @@ import type { CompiledQuery } from 'kysely';
 
 import { keyOf } from '@/core/collections';
 
+import type { Flag } from '../db/columns';
 import type { SchoolWrite } from '../db/database';
-import type { Flag, Sql, Tables } from '../db/tables';
+import type { Sql, Tables } from '../db/tables';
 import { DAY_MS, instant } from '../db/time';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../http/services';

@@ -1,10 +1,13 @@
 import { sql as raw } from 'kysely';
 
+import { accountsV2 } from './migrations/accounts-v2';
+import { eventsV2 } from './migrations/events-v2';
 import { firstTables } from './migrations/first-tables';
+import { recordsV2 } from './migrations/records-v2';
 import type { Sql } from './tables';
 
 /** Append only. Each is a list of statements that both databases run. */
-const MIGRATIONS = [firstTables];
+const MIGRATIONS = [firstTables, [...recordsV2, ...accountsV2, ...eventsV2]];
 
 /**
  * Runs inside the caller's transaction. Kysely's migrator uses none on SQLite, where a crash would

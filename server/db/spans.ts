@@ -1,4 +1,4 @@
-import type { SchoolDate } from '@/core/api/common';
+import type { SchoolDate, Validity } from '@/core/api/common';
 import { appliesOn } from '@/core/schedule/calendar';
 import type { AcademicYear } from '@/core/schedule/calendar';
 
@@ -9,6 +9,14 @@ export const LATEST = '9999-12-31';
 
 export function spanOfYear(year: AcademicYear): Span {
   return { validFrom: year.academicYearStart, validTo: year.academicYearEnd };
+}
+
+/** As the API gives it, with null for an open end. */
+export function validityOf({ validFrom, validTo }: Span): Validity {
+  return {
+    validFrom: validFrom === EARLIEST ? null : validFrom,
+    validTo: validTo === LATEST ? null : validTo,
+  };
 }
 
 /** The dates that both hold, if any. */

@@ -4,125 +4,83 @@ import type { AttendanceStatus } from '@/core/api/attendance';
 import type { BellTime, SchoolDate } from '@/core/api/common';
 import type { Account } from '@/core/api/profile';
 import type { RemarkCategory } from '@/core/api/remarks';
-import type { RecipientType, RequestMessage, RequestStatus } from '@/core/api/requests';
 
-// Only text and integers, which both databases store and compare alike.
-export type Flag = 0 | 1;
-/** ISO 8601 in UTC with milliseconds, so that text order is time order. */
-type Instant = string;
-type Json = string;
+import type { AccountTables } from './account-tables';
+import type { Flag, Identified, InSchool, Instant, Json } from './columns';
+import type { EventTables } from './event-tables';
 
-type InSchool = { schoolId: string };
-type Identified = InSchool & { id: string };
 export type SchoolClass = { className: string; section: string };
 /** Inclusive. An open end is `EARLIEST` or `LATEST`. */
 export type Span = { validFrom: SchoolDate; validTo: SchoolDate };
 
-export type Tables = {
-  schemaVersion: { version: number };
-  schools: {
-    id: string;
-    keyHash: string;
-    /** Counts the school's transactions, in the order of their commits. */
-    sequence: number;
-    /** The `sequence` of the last load that changed something; 0 before the first. */
-    revision: number;
-    active: Flag;
-    details: Json | null;
-  };
-  googleDomains: InSchool & { domain: string };
-  accounts: Identified & {
-    authUid: string | null;
-    role: Account['role'];
-    email: string;
-    displayName: string;
-    passwordHash: string | null;
-    googleSubject: string | null;
-    disabled: Flag;
-  };
-  students: Identified & { name: string; rollNo: string; position: number };
-  /** The class that a student was in, over time. */
-  memberships: Identified & Span & SchoolClass;
-  links: InSchool & { accountId: string; studentId: string; relation: 'self' | 'parent' };
-  teachers: Identified & { name: string; subjects: Json; removed: Flag };
-  /** One row for each form that a slot has had. */
-  slots: Identified &
-    Span &
-    SchoolClass & {
-      weekday: number;
-      period: number;
-      startTime: BellTime;
-      endTime: BellTime;
-      subject: string;
-      teacherId: string | null;
-      studentIds: Json | null;
+export type Tables = AccountTables &
+  EventTables & {
+    schemaVersion: { version: number };
+    schools: {
+      id: string;
+      keyHash: string;
+      /** Counts the school's transactions, in the order of their commits. */
+      sequence: number;
+      /** The `sequence` of the last load that changed something; 0 before the first. */
+      revision: number;
+      active: Flag;
+      details: Json | null;
     };
-  /** Class, `slotSubject` and `studentIds` are copied from the slot, and outlive it. */
-  entries: Identified &
-    SchoolClass & {
-      slotId: string | null;
-      slotSubject: string | null;
-      studentIds: Json | null;
-      date: SchoolDate;
-      subject: string | null;
-      topic: string;
-      homework: string | null;
-      homeworkDue: SchoolDate | null;
-      teacherId: string | null;
-      updatedAt: Instant;
-      /** Set on first arrival. A day's entries sort by it. */
-      arrival: string;
+    googleDomains: InSchool & { domain: string };
+    accounts: Identified & {
+      authUid: string | null;
+      role: Account['role'];
+      email: string;
+      displayName: string;
+      passwordHash: string | null;
+      googleSubject: string | null;
+      disabled: Flag;
     };
-  holidays: InSchool & { date: SchoolDate; title: string };
-  attendance: InSchool & { studentId: string; date: SchoolDate; status: AttendanceStatus };
-  remarks: Identified & {
-    studentId: string;
-    category: RemarkCategory;
-    text: string;
-    teacherId: string | null;
-    createdAt: Instant;
-    readAt: Instant | null;
+    students: Identified & { name: string; rollNo: string; position: number };
+    /** The class that a student was in, over time. */
+    memberships: Identified & Span & SchoolClass;
+    links: InSchool & { accountId: string; studentId: string; relation: 'self' | 'parent' };
+    teachers: Identified & { name: string; subjects: Json; removed: Flag };
+    /** One row for each form that a slot has had. */
+    slots: Identified &
+      Span &
+      SchoolClass & {
+        weekday: number;
+        period: number;
+        startTime: BellTime;
+        endTime: BellTime;
+        subject: string;
+        teacherId: string | null;
+        studentIds: Json | null;
+      };
+    /** Class, `slotSubject` and `studentIds` are copied from the slot, and outlive it. */
+    entries: Identified &
+      SchoolClass & {
+        slotId: string | null;
+        slotSubject: string | null;
+        studentIds: Json | null;
+        date: SchoolDate;
+        subject: string | null;
+        topic: string;
+        homework: string | null;
+        homeworkDue: SchoolDate | null;
+        teacherId: string | null;
+        updatedAt: Instant;
+        /** Set on first arrival. A day's entries sort by it. */
+        arrival: string;
+      };
+    holidays: InSchool & { date: SchoolDate; title: string };
+    attendance: InSchool & { studentId: string; date: SchoolDate; status: AttendanceStatus };
+    remarks: Identified & {
+      studentId: string;
+      category: RemarkCategory;
+      text: string;
+      teacherId: string | null;
+      createdAt: Instant;
+      readAt: Instant | null;
+    };
+    remarkReads: InSchool & { remarkId: string; accountId: string; readAt: Instant };
   };
-  remarkReads: InSchool & { remarkId: string; accountId: string; readAt: Instant };
-  /** A deleted request stays, emptied, so that the school's system hears of the deletion. */
-  requests: Identified & {
-    studentId: string;
-    accountId: string;
-    recipientType: RecipientType;
-    teacherId: string | null;
-    subject: string;
-    status: RequestStatus | 'deleted';
-    createdAt: Instant;
-    updatedAt: Instant;
-    sequence: number;
-  };
-  messages: Identified & {
-    requestId: string;
-    senderType: RequestMessage['senderType'];
-    body: string;
-    createdAt: Instant;
-    sequence: number;
-  };
-  /** Messages sent lately. Kept apart so that deleting a request frees neither key nor quota. */
-  sends: InSchool & { sender: string; key: string; requestId: string; createdAt: Instant };
-  events: InSchool & {
-    sequence: number;
-    position: number;
-    accountId: string;
-    event: Json;
-    createdAt: Instant;
-  };
-  sessions: InSchool & { tokenHash: string; accountId: string; lastUsedAt: Instant };
-  devices: InSchool & { token: string; platform: string; tokenHash: string };
-  signInAttempts: { key: string; count: number; expiresAt: Instant };
-  googleFlows: {
-    state: string;
-    nonce: string;
-    challenge: string;
-    returnTo: string;
-    expiresAt: Instant;
-  };
-};
 
 export type Sql = Kysely<Tables>;
 

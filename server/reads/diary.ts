@@ -47,6 +47,7 @@ function classMonth(caller: Caller, schoolClass: SchoolClass, month: Month): Pro
           topic,
           homework,
           homeworkDue,
+          test: false,
           teacherId,
           teacherName,
           updatedAt,

@@ -2,7 +2,7 @@ import type { Account, Profile } from '@/core/api/profile';
 
 import { visibleStudents } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import { nearestForm } from '../db/spans';
+import { nearestForm, validityOf } from '../db/spans';
 import { dateAt } from '../db/time';
 import { ApiError } from '../http/api-error';
 import { readSchool } from './school';
@@ -31,6 +31,11 @@ export async function readProfile(caller: Caller): Promise<Profile> {
       className: current.className,
       section: current.section,
       rollNo,
+      classes: memberships.map(({ className, section, ...days }) => ({
+        className,
+        section,
+        ...validityOf(days),
+      })),
     };
   });
   return { account: await readAccount(caller), students, school };

@@ -5,11 +5,11 @@ import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { findRows } from '../db/bulk';
 import { classKey, isTakenBy, takersOf } from '../db/classes';
-import { EARLIEST, LATEST, overlap } from '../db/spans';
+import { overlap, validityOf } from '../db/spans';
 import type { SchoolClass, Tables } from '../db/tables';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
-import { academicYearOf } from './school';
+import { academicYearOf, readSchool } from './school';
 
 function classSlots(
   { sql, schoolId, remember }: Caller,
@@ -47,8 +47,13 @@ async function slotsOf(caller: Caller, student: VisibleStudent): Promise<Slot[]>
       const { schoolId, studentIds, ...fields } = form;
       slots.push({
         ...fields,
-        validFrom: days.validFrom === EARLIEST ? null : days.validFrom,
-        validTo: days.validTo === LATEST ? null : days.validTo,
+        ...validityOf(days),
+        lastPeriod: form.period,
+        kind: 'lesson',
+        week: null,
+        shortName: null,
+        group: null,
+        room: null,
         assigned: takers !== null,
       });
     }
@@ -68,13 +73,14 @@ function teachersOf(caller: Caller, slots: Slot[]): Promise<Tables['teachers'][]
 function holidaysOf(caller: Caller): Promise<Holiday[]> {
   return caller.remember(['holidays'], async () => {
     const year = await academicYearOf(caller);
-    return caller.sql
+    const holidays = await caller.sql
       .selectFrom('holidays')
       .select(['date', 'title'])
       .where('schoolId', '=', caller.schoolId)
       .where((eb) => eb.between('date', year.validFrom, year.validTo))
       .orderBy('date')
       .execute();
+    return holidays.map((holiday) => ({ ...holiday, forClass: false }));
   });
 }
 
@@ -91,8 +97,32 @@ export function readTimetable(caller: Caller, student: VisibleStudent): Promise<
   return caller.remember(['timetable', student.id], async () => {
     const slots = await slotsOf(caller, student);
     const teachers: Teacher[] = (await teachersOf(caller, slots))
-      .map(({ id, name, subjects }) => ({ id, name, subjects: JSON.parse(subjects) as string[] }))
+      .map(({ id, name, subjects, removed }) => ({
+        id,
+        name,
+        subjects: JSON.parse(subjects) as string[],
+        active: !removed,
+      }))
       .sort((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
-    return versionedAnswer<Timetable>({ slots, teachers, holidays: await holidaysOf(caller) });
+    const { workingDays } = await readSchool(caller);
+    const weekPatterns = [
+      {
+        validFrom: null,
+        validTo: null,
+        workingDays,
+        weekNames: [],
+        weeksSkipHolidays: false,
+        weeks: [],
+      },
+    ];
+    const holidays = await holidaysOf(caller);
+    return versionedAnswer<Timetable>({
+      slots,
+      teachers,
+      holidays,
+      weekPatterns,
+      specialDays: [],
+      changes: [],
+    });
   });
 }

@@ -14,7 +14,7 @@ type Preferences = {
 
 export const usePreferences = stored<Preferences>('preferences', {
   theme: 'system',
-  notify: { remark: true, reply: true, homework: true },
+  notify: { remark: true, reply: true, homework: true, test: true, timetable: true },
   activeStudentId: null,
   hasAskedToNotify: false,
   installationId: null,

@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistOptions } from 'zustand/middleware';
 
 import { writeMakingRoom } from '@/src/services/storage';
 
 import { monthsFartherThan } from './cache-format';
 import { showToast } from './toasts';
 
-/** Stored with every value. Raising it needs a `migrate` below, and a test on the old form. */
-const FORMAT_VERSION = 1;
+/** The version is stored with the value. Raising it needs a `migrate`, and a test on the old form. */
+type Format<State> = Pick<PersistOptions<State>, 'version' | 'migrate'>;
 
 /** Keeps something that cannot be fetched again, at the cost of cached months if need be. */
 export async function keep(name: string, write: () => Promise<void>): Promise<void> {
@@ -21,11 +21,15 @@ export type Stored<State> = UseBoundStore<StoreApi<State>> & {
 };
 
 /** State that outlasts a restart. It holds its initial value until it is rehydrated at launch. */
-export function stored<State extends object>(name: string, initial: State): Stored<State> {
+export function stored<State extends object>(
+  name: string,
+  initial: State,
+  format: Format<State> = { version: 1 },
+): Stored<State> {
   return create<State>()(
     persist(() => initial, {
       name,
-      version: FORMAT_VERSION,
+      ...format,
       skipHydration: true,
       storage: createJSONStorage(() => ({
         getItem: (key) => AsyncStorage.getItem(key),

@@ -1,0 +1,1 @@
+export const eventsV2: string[] = [];

@@ -1,0 +1,1 @@
+export const recordsV2: string[] = [];
