@@ -1,4 +1,4 @@
-import type { ReadRecords } from '../readers/csv/read-csv';
+import type { ReadRecords } from '../readers/read-records';
 import { readText } from '../readers/read-text';
 import { describeProblem, type RecordsDocument, type RecordsError } from '../records/document';
 
@@ -10,6 +10,7 @@ export function readDocument(file: string, encoding?: string): ReadRecords {
   try {
     return {
       document: JSON.parse(text) as RecordsDocument,
+      absentFields: {},
       locate: (problem) => ({ ...problem, list: `${file}: ${problem.list}` }),
     };
   } catch (cause) {

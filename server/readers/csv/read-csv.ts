@@ -7,6 +7,7 @@ import {
   type RecordsDocument,
   type RecordsProblem,
 } from '../../records/document';
+import type { ReadRecords } from '../read-records';
 import { columnsOf } from './columns';
 import type { DateSettings } from './dates';
 import { CSV_LISTS, listOfFile, type CsvList } from './lists';
@@ -17,11 +18,7 @@ export type CsvOptions = DateSettings & {
   readText(file: string): string;
 };
 
-/** A document, and the way from a problem in it back to the file that the office can mend. */
-export type ReadRecords = {
-  document: RecordsDocument;
-  locate(problem: RecordsProblem): RecordsProblem;
-};
+export type { ReadRecords };
 
 type Source = Omit<Table, 'rows'>;
 
@@ -90,5 +87,5 @@ export function readCsv(files: readonly string[], options: CsvOptions): ReadReco
     }
   }
   if (problems.length > 0) throw new RecordsError(problems);
-  return { document, locate: (problem) => locateIn(sources, problem) };
+  return { document, absentFields: {}, locate: (problem) => locateIn(sources, problem) };
 }
