@@ -1,4 +1,4 @@
-import { readdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -9,18 +9,17 @@ import { dependencies } from '../package.json';
 const thisFile = fileURLToPath(import.meta.url);
 const root = path.resolve(thisFile, '../..');
 
-/** Bundles the command line and its workers into dist/server. */
+/** Bundles the command line and its worker into dist/server. */
 export async function buildServer(): Promise<void> {
-  const sources = await readdir(path.join(root, 'server'), { recursive: true });
-  const workers = sources.filter((file) => file.endsWith('.worker.ts'));
   const outdir = path.join(root, 'dist/server');
 
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: root,
-    entryPoints: ['cli.ts', ...workers].map((file) => `server/${file}`),
+    entryPoints: ['server/cli.ts', 'server/records/load.worker.ts'],
+    define: { LOAD_WORKER: JSON.stringify({ file: './load.worker.mjs', execArgv: [] }) },
     outdir,
-    // One flat folder: any chunk finds a worker beside itself, and the web build at ../web.
+    // One flat folder: any chunk finds the worker beside itself, and the web build at ../web.
     entryNames: '[name]',
     chunkNames: '[name]-[hash]',
     outExtension: { '.js': '.mjs' },

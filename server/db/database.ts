@@ -1,3 +1,4 @@
+import { DiskFullError, isDiskFull } from './disk-full';
 import { connectPostgres } from './postgres';
 import { connectSqlite, IN_MEMORY } from './sqlite';
 import type { SchoolScope, Sql } from './tables';
@@ -34,8 +35,12 @@ export class Database {
     return 'file' in this.source && this.source.file === IN_MEMORY;
   }
 
-  write<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    return this.writer.transaction().execute(work);
+  async write<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    try {
+      return await this.writer.transaction().execute(work);
+    } catch (error) {
+      throw isDiskFull(error) ? new DiskFullError(error) : error;
+    }
   }
 
   /**

@@ -27,6 +27,14 @@ class PatientDriver extends SqliteDriver {
       }
     }
   }
+
+  /**
+   * After some errors, a full disk among them, SQLite has rolled back already. Its manual says to
+   * roll back anyway and that a failure is harmless; passed on, it would hide the real error.
+   */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    await super.rollbackTransaction(connection).catch(() => undefined);
+  }
 }
 
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {

@@ -2,33 +2,35 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import type { Database } from '../db/database';
+import { DiskFullError } from '../db/disk-full';
 import type { Clock } from '../db/time';
 import { Turns } from '../db/turns';
 import { RecordsError } from './document';
-import { parseJson } from './json';
+import { DOCUMENT_BYTES, parseJson } from './json';
 import { loadRecords } from './load';
 import type { LoadJob, LoadOutcome } from './load.worker';
 import type { LoadResult } from './result';
+import { Room } from './uploads-room';
+
+/** Defined by whatever compiles this file: scripts/build-server.ts or vitest.config.mts. */
+declare const LOAD_WORKER: { file: string; execArgv: string[] };
 
 /** A document up to this size loads sooner than a worker starts. */
 const INLINE_BYTES = 64 * 1024;
-
-// The build puts the worker beside the bundle. From the sources, tsx compiles it.
-const WORKER = import.meta.url.endsWith('.ts')
-  ? { file: './load.worker.ts', execArgv: ['--require', 'tsx/cjs'] }
-  : { file: './load.worker.mjs', execArgv: [] };
+/** An idle worker takes as much memory as loading a document of this size does. */
+const WORKER_BYTES = 10 * 1024 * 1024;
 
 async function loadInWorker(job: LoadJob): Promise<LoadResult> {
-  const url = new URL(WORKER.file, import.meta.url);
-  const worker = new Worker(url, {
+  const worker = new Worker(new URL(LOAD_WORKER.file, import.meta.url), {
     workerData: job,
     transferList: [job.bytes.buffer as ArrayBuffer],
-    execArgv: WORKER.execArgv,
+    execArgv: LOAD_WORKER.execArgv,
     // Several times what the largest document needs. A lower ceiling makes V8 collect sooner.
     resourceLimits: { maxOldGenerationSizeMb: 1536, maxYoungGenerationSizeMb: 24 },
   });
   const [outcome] = (await once(worker, 'message')) as [LoadOutcome];
   if ('problems' in outcome) throw new RecordsError(outcome.problems);
+  if ('diskFull' in outcome) throw new DiskFullError(outcome.diskFull);
   return outcome.result;
 }
 
@@ -37,7 +39,8 @@ export class Uploads {
   private readonly db: Database;
   private readonly now: Clock;
   private readonly schoolTurns = new Turns();
-  private readonly workerTurns = new Turns();
+  /** Bounds the memory in use. One school takes half at most, so it keeps no other waiting. */
+  private readonly workers = new Room(2 * (WORKER_BYTES + DOCUMENT_BYTES));
 
   constructor(db: Database, now: Clock) {
     this.db = db;
@@ -45,15 +48,14 @@ export class Uploads {
   }
 
   /** A school's documents load in the order of their arrival. */
-  load(schoolId: string, bytes: Uint8Array): Promise<LoadResult> {
+  load(schoolId: string, bytes: Uint8Array, options: LoadJob['options'] = {}): Promise<LoadResult> {
     const { db, now } = this;
     return this.schoolTurns.take(schoolId, () => {
       if (db.inMemory || bytes.length <= INLINE_BYTES) {
-        return loadRecords(db, schoolId, parseJson(bytes), { now });
+        return loadRecords(db, schoolId, parseJson(bytes), { ...options, now });
       }
-      // One worker at a time bounds the memory in use.
-      return this.workerTurns.take('worker', () =>
-        loadInWorker({ source: db.source, schoolId, bytes, now: now() }),
+      return this.workers.take(WORKER_BYTES + bytes.length, () =>
+        loadInWorker({ source: db.source, schoolId, bytes, options, now: now() }),
       );
     });
   }
