@@ -10,7 +10,7 @@ import { Pending } from '@/components/ui/Pending';
 import type { RemarkCategory } from '@/core/api/remarks';
 import { joined } from '@/core/text/text';
 import { useStudent } from '@/hooks/use-family';
-import { useResource } from '@/hooks/use-resource';
+import { useRemarks } from '@/hooks/use-remarks';
 
 const FILTERS: Option<RemarkCategory | undefined>[] = [
   { value: undefined, label: 'All' },
@@ -21,7 +21,7 @@ const FILTERS: Option<RemarkCategory | undefined>[] = [
 
 export function RemarksScreen(): ReactNode {
   const student = useStudent();
-  const { data, error, retry } = useResource(student, 'remarks');
+  const { data, error, retry } = useRemarks(student);
   const [category, setCategory] = useState<RemarkCategory>();
 
   return (
@@ -38,7 +38,7 @@ export function RemarksScreen(): ReactNode {
       {data ? (
         <ListBody
           key={`${student.id} ${category}`}
-          data={data.remarks.filter((remark) => !category || remark.category === category)}
+          data={data.filter((remark) => !category || remark.category === category)}
           keyOf={({ id }) => id}
           renderRow={(item) => <RemarkCard remark={item} />}
           empty={

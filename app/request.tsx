@@ -9,15 +9,16 @@ import type { MoreStackParams } from '@/hooks/routes';
 import { useStudent } from '@/hooks/use-family';
 import { useItemScreen } from '@/hooks/use-item-screen';
 import { useResource } from '@/hooks/use-resource';
+import { useReading } from '@/hooks/use-unread';
 
 type Props = NativeStackScreenProps<MoreStackParams, 'Request'>;
 
 export function RequestScreen({ route }: Props): ReactNode {
   const { id } = route.params;
   const { belongsHere, leave } = useItemScreen(id, 'Requests');
-  const request = useResource(useStudent(), 'requests').data?.requests.find(
-    (held) => held.id === id,
-  );
+  const student = useStudent();
+  const request = useResource(student, 'requests').data?.requests.find((held) => held.id === id);
+  useReading(student, request);
   if (!belongsHere) return null;
   return (
     <KeyboardSpace>

@@ -1,12 +1,18 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import { momentLabel } from '@/core/rules/date-labels';
+import { schoolTime } from '@/core/schedule/clock';
 import { failureCode } from '@/src/services/failure';
 import { queryClient } from '@/src/state/query-client';
 import type { Scope } from '@/src/state/scope';
 import { syncQuery } from '@/src/state/sync';
 
-export type Trouble = {
+import { useFamily } from './use-family';
+import { useLastingError } from './use-lasting-error';
+import { useToday } from './use-school-time';
+
+type Trouble = {
   kind: 'offline' | 'failed';
   /** When the student's data was last known to be current. Undefined if none is held. */
   updatedAt: number | undefined;
@@ -29,15 +35,31 @@ function oldestDownload({ account, id }: Scope): number | undefined {
 }
 
 /** Why the student's data may be out of date, if it may be. */
-export function useTrouble(scope: Scope): Trouble | undefined {
+function useTrouble(scope: Scope): Trouble | undefined {
   const isOnline = useIsOnline();
-  const sync = useQuery({ ...syncQuery(scope), enabled: false });
+  const query = syncQuery(scope);
+  const sync = useQuery({ ...query, enabled: false });
+  const [error] = useLastingError(query.queryKey, sync);
   // Reading `data` only in trouble spares every screen a render at each successful sync.
-  if (isOnline && !sync.error) return undefined;
-  const isOffline = !isOnline || failureCode(sync.error) === 'unreachable';
+  if (isOnline && !error) return undefined;
+  const isOffline = !isOnline || failureCode(error) === 'unreachable';
   return { kind: isOffline ? 'offline' : 'failed', updatedAt: sync.data ?? oldestDownload(scope) };
 }
 
 export function useIsOffline(scope: Scope): boolean {
   return useTrouble(scope)?.kind === 'offline';
+}
+
+/** "Offline – last updated at 10:30". Undefined while the student's data is current. */
+export function useStaleness(scope: Scope): string | undefined {
+  const { utcOffsets } = useFamily().school;
+  const today = useToday();
+  const trouble = useTrouble(scope);
+  if (!trouble) return undefined;
+
+  const state = trouble.kind === 'offline' ? 'Offline' : "Couldn't refresh";
+  const age = trouble.updatedAt
+    ? `last updated at ${momentLabel(schoolTime(trouble.updatedAt, utcOffsets), today)}`
+    : 'nothing downloaded yet';
+  return `${state} – ${age}`;
 }

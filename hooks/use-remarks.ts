@@ -1,17 +1,19 @@
 import type { Remark } from '@/core/api/remarks';
-import { useUnsentReads } from '@/src/state/remark-reads';
-import { scopeKey, type Scope } from '@/src/state/scope';
+import { remarksSoFar } from '@/core/rules/remarks';
+import type { Scope } from '@/src/state/scope';
 
-import { useResource } from './use-resource';
+import { useFamily } from './use-family';
+import { useResource, type Loadable } from './use-resource';
+import { useToday } from './use-school-time';
 
-/** Counts a remark as read from the moment it was opened here, also with no signal. */
-export function useUnreadTest(scope: Scope): (remark: Remark) => boolean {
-  const unsent = useUnsentReads((reads) => reads[scopeKey(scope)]);
-  return ({ id, readAt }) => readAt === null && !unsent?.includes(id);
+/** Newest first. One that is dated ahead is on the phone already, and joins them on its day. */
+export function useRemarks(scope: Scope): Loadable<Remark[]> {
+  const { utcOffsets } = useFamily().school;
+  const today = useToday();
+  const { data, error, retry } = useResource(scope, 'remarks');
+  return { data: data && remarksSoFar(data.remarks, today, utcOffsets), error, retry };
 }
 
 export function useUnreadCount(scope: Scope): number {
-  const { data } = useResource(scope, 'remarks');
-  const isUnread = useUnreadTest(scope);
-  return data?.remarks.filter(isUnread).length ?? 0;
+  return useRemarks(scope).data?.filter(({ readAt }) => !readAt).length ?? 0;
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { NewRequest, RemarkRequest } from '@/core/api/requests';
+import type { NewRequest, OwnRequest } from '@/core/api/requests';
 import { failureCode, failureMessage } from '@/src/services/failure';
 import { createRequest, deleteRequest, sendFollowUp } from '@/src/services/requests-api';
 import {
@@ -18,7 +18,7 @@ import { refreshStudent } from '@/src/state/sync';
 import { dismissToast, showToast } from '@/src/state/toasts';
 
 /** Puts a request at the top of the cached list, or with no replacement takes it out. */
-function replaceRequest(scope: Scope, id: string, replacement?: RemarkRequest): Promise<void> {
+function replaceRequest(scope: Scope, id: string, replacement?: OwnRequest): Promise<void> {
   return amendResource(scope, 'requests', ({ requests }) => ({
     requests: [...(replacement ? [replacement] : []), ...requests.filter((held) => held.id !== id)],
   }));
@@ -61,7 +61,7 @@ export type DraftControls = {
 };
 
 /** The student's draft of a new request or, given a request, of a follow-up to it. */
-export function useDraft(scope: Scope, request?: RemarkRequest): DraftControls {
+export function useDraft(scope: Scope, request?: OwnRequest): DraftControls {
   const key = draftKey(scope, request?.id);
   const draft = useDrafts((drafts) => drafts[key] ?? BLANK_DRAFT);
 
@@ -84,7 +84,7 @@ export function useDraft(scope: Scope, request?: RemarkRequest): DraftControls {
 
 export function useRequestDeletion(
   scope: Scope,
-  request: RemarkRequest,
+  request: OwnRequest,
   onDeleted: () => void,
 ): Write {
   const key = draftKey(scope, request.id);

@@ -5,6 +5,8 @@ import { resourceQuery } from '@/src/state/query-client';
 import type { Scope } from '@/src/state/scope';
 import { checkStudent } from '@/src/state/sync';
 
+import { useLastingError } from './use-lasting-error';
+
 /** Draw from `data` whenever it is there. `error` matters only without it. */
 export type Loadable<Data> = { data: Data | undefined; error: Error | null; retry: () => void };
 
@@ -13,10 +15,14 @@ export function useResource<Name extends Resource>(
   scope: Scope,
   name: Name,
 ): Loadable<Resources[Name]> {
-  const { data, error, refetch } = useQuery(resourceQuery(scope, name));
+  const query = resourceQuery(scope, name);
+  // After a failure the sync tries again, or the user does. Another screen's mounting must not.
+  const result = useQuery({ ...query, retryOnMount: false });
+  const [error, forgetError] = useLastingError(query.queryKey, result);
   const retry = (): void => {
-    void refetch();
+    void result.refetch();
+    forgetError();
     void checkStudent(scope);
   };
-  return { data, error, retry };
+  return { data: result.data, error, retry };
 }

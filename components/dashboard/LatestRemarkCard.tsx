@@ -7,12 +7,12 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
-import { useResource } from '@/hooks/use-resource';
+import { useRemarks } from '@/hooks/use-remarks';
 
 export function LatestRemarkCard(): ReactNode {
   const open = useOpen();
-  const { data } = useResource(useStudent(), 'remarks');
-  const latest = data?.remarks[0];
+  const { data } = useRemarks(useStudent());
+  const latest = data?.[0];
   return (
     <Card onPress={() => open.more('Remarks')}>
       <Row spread>

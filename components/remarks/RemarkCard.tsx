@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Remark } from '@/core/api/remarks';
 import { useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
-import { useUnreadTest } from '@/hooks/use-remarks';
+import { useUnreadTest } from '@/hooks/use-unread';
 import { space } from '@/src/theme/spacing';
 
 import { CategoryTag, RemarkByline } from './RemarkParts';

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import type { Remark, RemarkCategory } from '@/core/api/remarks';
-import { relativeDay } from '@/core/rules/date-labels';
+import { relativeDay, shortDate } from '@/core/rules/date-labels';
 import { capitalised, joined } from '@/core/text/text';
+import { useAskAbout } from '@/hooks/use-ask-about';
 import { useSchoolTimeOf, useToday } from '@/hooks/use-school-time';
 import type { Tone } from '@/src/theme/colors';
 
@@ -27,5 +29,19 @@ export function RemarkByline({ remark }: Props): ReactNode {
     <Text variant="small" color="muted">
       {joined([remark.teacherName, relativeDay(date, today)])}
     </Text>
+  );
+}
+
+export function AskAboutRemark({ remark }: Props): ReactNode {
+  const askAbout = useAskAbout();
+  const { date } = useSchoolTimeOf(remark.createdAt);
+  const subject = `${capitalised(remark.category)} remark of ${shortDate(date)}`;
+  return (
+    <Button
+      kind="secondary"
+      icon="create-outline"
+      label="Ask about this"
+      onPress={() => askAbout({ ...remark, subject })}
+    />
   );
 }

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import type { RemarkRequest } from '@/core/api/requests';
+import type { OwnRequest } from '@/core/api/requests';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useStudent } from '@/hooks/use-family';
 import { useRequestDeletion } from '@/hooks/use-requests';
 
-type Props = { request: RemarkRequest; onDeleted: () => void };
+type Props = { request: OwnRequest; onDeleted: () => void };
 
 export function DeleteRequestButton({ request, onDeleted }: Props): ReactNode {
   const student = useStudent();

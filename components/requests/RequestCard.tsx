@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import type { RemarkRequest } from '@/core/api/requests';
+import type { OwnRequest } from '@/core/api/requests';
 import { relativeDay } from '@/core/rules/date-labels';
 import { recipientName } from '@/core/rules/requests';
 import { capitalised } from '@/core/text/text';
@@ -12,7 +12,7 @@ import { useSchoolTimeOf, useToday } from '@/hooks/use-school-time';
 
 const TONES = { open: 'info', answered: 'good', closed: undefined } as const;
 
-type Props = { request: RemarkRequest; onPress?: () => void };
+type Props = { request: OwnRequest; onPress?: () => void };
 
 export function RequestCard({ request, onPress }: Props): ReactNode {
   const today = useToday();

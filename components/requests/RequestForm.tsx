@@ -10,11 +10,9 @@ import { Pending } from '@/components/ui/Pending';
 import { Problem } from '@/components/ui/Problem';
 import type { RecipientType } from '@/core/api/requests';
 import { characterCount, MESSAGE_MAX, requestProblems, SUBJECT_MAX } from '@/core/rules/requests';
-import { currentTeachers } from '@/core/schedule/timetable';
-import { useSchedule } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useDraft } from '@/hooks/use-requests';
-import { useToday } from '@/hooks/use-school-time';
+import { useTeachers } from '@/hooks/use-teachers';
 import { space } from '@/src/theme/spacing';
 
 import { SendButton } from './SendButton';
@@ -29,12 +27,10 @@ type Props = { onSent: () => void };
 
 export function RequestForm({ onSent }: Props): ReactNode {
   const student = useStudent();
-  const today = useToday();
-  const { data: schedule, error, retry } = useSchedule(student);
+  const { data: teachers, error, retry } = useTeachers(student);
   const { draft, edit, send, isSending } = useDraft(student);
   const [hasTried, setHasTried] = useState(false);
 
-  const teachers = schedule && currentTeachers(schedule, today);
   // A draft can outlast its teacher's time with the class.
   const teacher = teachers?.find(({ id }) => id === draft.teacherId);
   const problems = requestProblems({ ...draft, teacherId: teacher?.id });

@@ -4,7 +4,7 @@ import { FormBody } from '@/components/layout/FormBody';
 import { Field } from '@/components/ui/Field';
 import { Note } from '@/components/ui/Note';
 import { Row } from '@/components/ui/Row';
-import type { RemarkRequest } from '@/core/api/requests';
+import type { OwnRequest } from '@/core/api/requests';
 import { canDeleteRequest, followUpProblem } from '@/core/rules/requests';
 import { useStudent } from '@/hooks/use-family';
 import { useDraft } from '@/hooks/use-requests';
@@ -14,7 +14,7 @@ import { MessageBubble } from './MessageBubble';
 import { RequestCard } from './RequestCard';
 import { SendButton } from './SendButton';
 
-type Props = { request: RemarkRequest; onDeleted: () => void };
+type Props = { request: OwnRequest; onDeleted: () => void };
 
 export function RequestThread({ request, onDeleted }: Props): ReactNode {
   const { draft, edit, send, isSending } = useDraft(useStudent(), request);

@@ -13,6 +13,7 @@ export const remarkSchema = z.object({
   teacherName: z.string().nullable(),
   createdAt: instantSchema,
   readAt: instantSchema.nullable().describe('When the calling account read it.'),
+  version: versionSchema.describe('Changes when the school rewrites the remark or moves it.'),
 });
 
 export const remarksSchema = z.object({

@@ -33,8 +33,12 @@ export const remarkRequestSchema = z.object({
   messages: z.array(requestMessageSchema).describe('Oldest first.'),
 });
 
+export const ownRequestSchema = remarkRequestSchema.extend({
+  unreadReplyId: idSchema.nullable().describe('The latest reply, until the author has read it.'),
+});
+
 export const requestsSchema = z.object({
-  requests: z.array(remarkRequestSchema).describe('Most recently changed first.'),
+  requests: z.array(ownRequestSchema).describe('Most recently changed first.'),
   version: versionSchema,
 });
 
@@ -43,4 +47,5 @@ export type RequestStatus = z.infer<typeof requestStatusSchema>;
 export type NewRequest = z.infer<typeof newRequestSchema>;
 export type RequestMessage = z.infer<typeof requestMessageSchema>;
 export type RemarkRequest = z.infer<typeof remarkRequestSchema>;
+export type OwnRequest = z.infer<typeof ownRequestSchema>;
 export type Requests = z.infer<typeof requestsSchema>;

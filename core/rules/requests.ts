@@ -11,6 +11,13 @@ export function characterCount(text: string): number {
   return Array.from(text.trim()).length;
 }
 
+/** One line that fits the subject field. */
+export function fittedSubject(text: string): string {
+  const characters = Array.from(text.trim().replace(/\s+/g, ' '));
+  const fits = characters.length <= SUBJECT_MAX;
+  return (fits ? characters : [...characters.slice(0, SUBJECT_MAX - 1), '…']).join('');
+}
+
 /** A follow-up may be as short as "Thanks". */
 export function followUpProblem(body: string): string | undefined {
   const count = characterCount(body);

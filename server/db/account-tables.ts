@@ -14,6 +14,7 @@ export type AccountTables = {
     status: RequestStatus | 'deleted';
     createdAt: Instant;
     updatedAt: Instant;
+    unreadReplyId: string | null;
     sequence: number;
   };
   messages: Identified & {

@@ -1,5 +1,6 @@
 import type { Remarks } from '@/core/api/remarks';
 import { compareText } from '@/core/collections';
+import { remarkVersion, withVersion } from '@/core/rules/remarks';
 
 import { requireStudent } from '../auth/access';
 import type { VisibleStudent } from '../auth/access';
@@ -38,13 +39,19 @@ export async function readRemarks(
     .where('studentId', '=', student.id)
     .execute();
   remarks.sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id));
-  return versionedAnswer<Remarks>({ remarks });
+  return versionedAnswer<Remarks>({ remarks: remarks.map(withVersion) });
 }
 
-export async function markRemarkRead(caller: Caller, remarkId: string): Promise<void> {
+/** Given the version that was read, it leaves a remark that has changed since then unread. */
+export async function markRemarkRead(
+  caller: Caller,
+  remarkId: string,
+  version?: string,
+): Promise<void> {
   const { sql, schoolId, accountId, now } = caller;
   const [remark] = await findRows(caller, 'remarks', 'id', [remarkId]);
   const student = await requireStudent(caller, remark?.studentId, 'not_found');
+  if (remark && version && version !== remarkVersion(remark)) return;
   const marked = await sql
     .insertInto('remarkReads')
     .values({ schoolId, remarkId, accountId, readAt: instant(now) })

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { RemarkRequest, RequestMessage, RequestStatus } from '@/core/api/requests';
 
 import type { SchoolWrite } from '../db/database';
+import type { Tables } from '../db/tables';
 import { instant } from '../db/time';
 import { changed, raiseEvents } from '../events/raise';
 import type { NewEvent } from '../events/raise';
@@ -21,17 +22,22 @@ export function tellAuthor(
   return raiseEvents(write, write.now, events);
 }
 
-export async function setStatus(
-  { sql, schoolId, sequence, now }: TimedWrite,
+export async function updateRequest(
+  { sql, schoolId }: SchoolWrite,
   id: string,
-  status: RequestStatus,
+  change: Partial<Tables['requests']>,
 ): Promise<void> {
   await sql
     .updateTable('requests')
-    .set({ status, sequence, updatedAt: instant(now) })
+    .set(change)
     .where('schoolId', '=', schoolId)
     .where('id', '=', id)
     .execute();
+}
+
+export function setStatus(write: TimedWrite, id: string, status: RequestStatus): Promise<void> {
+  const { sequence, now } = write;
+  return updateRequest(write, id, { status, sequence, updatedAt: instant(now) });
 }
 
 /** Returns the request's id. */
@@ -44,13 +50,14 @@ export async function addMessage(
   if (request.status === 'closed') throw new ApiError('request_closed');
   const { sql, schoolId, sequence, now } = write;
   const { id: requestId, studentId } = request;
+  const id = randomUUID();
   await sql
     .insertInto('messages')
     .values({
       schoolId,
       requestId,
       sequence,
-      id: randomUUID(),
+      id,
       senderType,
       body: body.trim(),
       createdAt: instant(now),
@@ -59,6 +66,7 @@ export async function addMessage(
 
   const isReply = senderType === 'staff';
   await setStatus(write, requestId, isReply ? 'answered' : 'open');
+  if (isReply) await updateRequest(write, requestId, { unreadReplyId: id });
   const notices: NewEvent[] = isReply ? [{ kind: 'reply', studentId, itemId: requestId }] : [];
   await tellAuthor(write, request, ...notices);
   return requestId;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { NewRequest, RemarkRequest } from '@/core/api/requests';
+import type { NewRequest, OwnRequest } from '@/core/api/requests';
 import { canDeleteRequest, followUpProblem, requestProblems } from '@/core/rules/requests';
 
 import { requireStudent } from '../auth/access';
@@ -9,12 +9,12 @@ import type { Caller } from '../auth/caller';
 import { instant } from '../db/time';
 import { ApiError } from '../http/api-error';
 import { findStudentTeacher } from '../reads/timetable';
-import { addMessage, tellAuthor } from './changes';
+import { addMessage, tellAuthor, updateRequest } from './changes';
 import { eraseRequests } from './erase';
 import { sendOnce } from './sends';
 import { requireThread } from './threads';
 
-async function requireOwnThread(caller: Caller, id: string): Promise<RemarkRequest> {
+async function requireOwnThread(caller: Caller, id: string): Promise<OwnRequest> {
   const thread = await requireThread(caller, id);
   if (thread.accountId !== caller.accountId) throw new ApiError('not_found');
   await requireStudent(caller, thread.studentId, 'not_found');
@@ -38,7 +38,7 @@ export async function createRequest(
   studentId: string,
   draft: NewRequest,
   idempotencyKey: string | undefined,
-): Promise<RemarkRequest> {
+): Promise<OwnRequest> {
   const { sql, schoolId, accountId, sequence, now } = caller;
   const student = await requireStudent(caller, studentId);
   const problems = Object.values(requestProblems(draft));
@@ -59,6 +59,7 @@ export async function createRequest(
         status: 'open' as const,
         createdAt: instant(now),
         updatedAt: instant(now),
+        unreadReplyId: null,
         sequence,
       };
       await sql.insertInto('requests').values(request).execute();
@@ -72,7 +73,7 @@ export async function followUp(
   id: string,
   body: string,
   idempotencyKey: string | undefined,
-): Promise<RemarkRequest> {
+): Promise<OwnRequest> {
   const thread = await requireOwnThread(caller, id);
   const problem = followUpProblem(body);
   if (problem) throw new ApiError('invalid', problem);
@@ -86,5 +87,13 @@ export async function deleteRequest(caller: Caller, id: string): Promise<void> {
     throw new ApiError(thread.status === 'closed' ? 'request_closed' : 'request_answered');
   }
   await eraseRequests(caller, caller.now, 'id', [id]);
+  await tellAuthor(caller, thread);
+}
+
+/** Given the reply that was read, it leaves a later one unread. The school's system is not told. */
+export async function markReplyRead(caller: Caller, id: string, replyId?: string): Promise<void> {
+  const thread = await requireOwnThread(caller, id);
+  if (!thread.unreadReplyId || (replyId && replyId !== thread.unreadReplyId)) return;
+  await updateRequest(caller, id, { unreadReplyId: null });
   await tellAuthor(caller, thread);
 }

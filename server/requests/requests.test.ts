@@ -39,7 +39,9 @@ describe('a request', () => {
     );
     expect(await mother.outcome('DELETE', ours)).toBe('409 request_closed');
 
-    expect((await mother.get(REQUESTS)).requests).toEqual([closed]);
+    expect((await mother.get(REQUESTS)).requests).toEqual([
+      { ...closed, unreadReplyId: closed.messages[1].id },
+    ]);
     expect(closed).toMatchObject({
       status: 'closed',
       messages: [

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { RemarkRequest } from '@/core/api/requests';
+import type { OwnRequest } from '@/core/api/requests';
 import { keyOf } from '@/core/collections';
 
 import { digest } from '../auth/secrets';
@@ -49,7 +49,7 @@ export async function sendOnce(
   scope: SchoolScope,
   sending: Sending,
   send: () => Promise<string>,
-): Promise<RemarkRequest> {
+): Promise<OwnRequest> {
   const { sql, schoolId } = scope;
   const { sender, target, idempotencyKey = randomUUID(), now } = sending;
   const identity = { schoolId, sender, key: digest(keyOf(target, idempotencyKey)) };

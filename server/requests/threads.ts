@@ -1,4 +1,4 @@
-import type { RemarkRequest, RequestStatus } from '@/core/api/requests';
+import type { OwnRequest, RequestStatus } from '@/core/api/requests';
 
 import type { SchoolScope } from '../db/tables';
 import { teacherName } from '../db/teacher-name';
@@ -10,7 +10,7 @@ type Filter = { ids: string[] } | { accountId: string; studentId: string };
 export async function findThreads(
   { sql, schoolId }: SchoolScope,
   filter: Filter,
-): Promise<RemarkRequest[]> {
+): Promise<OwnRequest[]> {
   const rows = await sql
     .selectFrom('requests')
     .innerJoin('messages', (join) =>
@@ -26,7 +26,7 @@ export async function findThreads(
       'teacherId',
       teacherName('requests'),
     ])
-    .select(['subject', 'status', 'requests.createdAt', 'updatedAt'])
+    .select(['subject', 'status', 'requests.createdAt', 'updatedAt', 'unreadReplyId'])
     .select(['messages.id as messageId', 'senderType', 'body', 'messages.createdAt as sentAt'])
     .where('requests.schoolId', '=', schoolId)
     .where((eb) => ('ids' in filter ? eb('requests.id', 'in', filter.ids) : eb.and(filter)))
@@ -36,7 +36,7 @@ export async function findThreads(
     .$narrowType<{ status: RequestStatus }>()
     .execute();
 
-  const threads = new Map<string, RemarkRequest>();
+  const threads = new Map<string, OwnRequest>();
   for (const { messageId, senderType, body, sentAt, ...request } of rows) {
     const thread = threads.get(request.id) ?? { ...request, messages: [] };
     thread.messages.push({ id: messageId, senderType, body, createdAt: sentAt });
@@ -45,7 +45,7 @@ export async function findThreads(
   return [...threads.values()];
 }
 
-export async function requireThread(scope: SchoolScope, id: string): Promise<RemarkRequest> {
+export async function requireThread(scope: SchoolScope, id: string): Promise<OwnRequest> {
   const [thread] = await findThreads(scope, { ids: [id] });
   if (!thread) throw new ApiError('not_found');
   return thread;

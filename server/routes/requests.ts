@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { newRequestSchema, remarkRequestSchema } from '@/core/api/requests';
+import { idSchema } from '@/core/api/common';
+import { newRequestSchema, ownRequestSchema } from '@/core/api/requests';
 
 import { writeAs } from '../auth/sessions';
 import { isStorable, storableText, UNSTORABLE } from '../db/storable-text';
 import { idempotencyHeaders, idParams, noContent } from '../http/api';
 import type { Api } from '../http/api';
 import type { Services } from '../http/services';
-import { createRequest, deleteRequest, followUp } from '../requests/family';
+import { createRequest, deleteRequest, followUp, markReplyRead } from '../requests/family';
 
 const draftSchema = newRequestSchema.refine(
   ({ subject, message }) => [subject, message].every(isStorable),
@@ -23,7 +24,7 @@ export function requestRoutes(api: Api, services: Services): void {
         params: idParams,
         headers: idempotencyHeaders,
         body: draftSchema,
-        response: { 201: remarkRequestSchema },
+        response: { 201: ownRequestSchema },
       },
     },
     async ({ caller, params, body, headers }, reply) => {
@@ -42,13 +43,31 @@ export function requestRoutes(api: Api, services: Services): void {
         params: idParams,
         headers: idempotencyHeaders,
         body: z.object({ body: storableText.describe('1 to 1,000 characters after trimming.') }),
-        response: { 200: remarkRequestSchema },
+        response: { 200: ownRequestSchema },
       },
     },
     ({ caller, params, body, headers }) =>
       writeAs(services, caller, (locked) =>
         followUp(locked, params.id, body.body, headers['idempotency-key']),
       ),
+  );
+
+  api.post(
+    '/requests/:id/read',
+    {
+      schema: {
+        summary: "Mark a request's replies as read",
+        params: idParams,
+        querystring: z.object({
+          reply: idSchema.optional().describe('The reply that was read. A later one stays unread.'),
+        }),
+        response: noContent,
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      await writeAs(services, caller, (locked) => markReplyRead(locked, params.id, query.reply));
+      return reply.code(204).send();
+    },
   );
 
   api.delete(

@@ -1,13 +1,8 @@
-import type { NewRequest, RemarkRequest } from '@/core/api/requests';
+import type { NewRequest, OwnRequest } from '@/core/api/requests';
 
 import { call, path } from './client';
 
-function postOnce(
-  studentId: string,
-  url: string,
-  data: object,
-  key: string,
-): Promise<RemarkRequest> {
+function postOnce(studentId: string, url: string, data: object, key: string): Promise<OwnRequest> {
   return call({ method: 'POST', url, data, headers: { 'Idempotency-Key': key } }, studentId);
 }
 
@@ -15,18 +10,22 @@ export function createRequest(
   studentId: string,
   request: NewRequest,
   idempotencyKey: string,
-): Promise<RemarkRequest> {
+): Promise<OwnRequest> {
   return postOnce(studentId, path`/students/${studentId}/requests`, request, idempotencyKey);
 }
 
 export function sendFollowUp(
-  { id, studentId }: RemarkRequest,
+  { id, studentId }: OwnRequest,
   body: string,
   idempotencyKey: string,
-): Promise<RemarkRequest> {
+): Promise<OwnRequest> {
   return postOnce(studentId, path`/requests/${id}/messages`, { body }, idempotencyKey);
 }
 
-export function deleteRequest({ id, studentId }: RemarkRequest): Promise<void> {
+export function deleteRequest({ id, studentId }: OwnRequest): Promise<void> {
   return call({ method: 'DELETE', url: path`/requests/${id}` }, studentId);
+}
+
+export function sendReplyRead(studentId: string, id: string, reply?: string): Promise<void> {
+  return call({ method: 'POST', url: path`/requests/${id}/read`, params: { reply } }, studentId);
 }

@@ -41,6 +41,6 @@ export function fetchVersions(studentId: string): Promise<Versions> {
   return call({ url: path`/students/${studentId}/diary/months` }, studentId);
 }
 
-export function sendRemarkRead(studentId: string, remarkId: string): Promise<void> {
-  return call({ method: 'POST', url: path`/remarks/${remarkId}/read` }, studentId);
+export function sendRemarkRead(studentId: string, id: string, version?: string): Promise<void> {
+  return call({ method: 'POST', url: path`/remarks/${id}/read`, params: { version } }, studentId);
 }

@@ -1,15 +1,13 @@
-import type { DiaryEntries } from '@/core/api/diary';
 import { monthOf, monthsApart } from '@/core/schedule/calendar';
 import { schoolTime } from '@/core/schedule/clock';
 import type { Expendable } from '@/src/services/storage';
 import { monthOfResource } from '@/src/services/student-api';
 
-import { packEntries, unpackEntries, type PackedEntries } from './packed-entries';
 import { isStudentKey, type StudentKey } from './scope';
 
-// How cached answers lie in storage. A new format takes a new number, and the old is fetched again.
+// How cached answers lie in storage. A new format takes a new number and a migration.
 export const CACHE_PREFIX = 'cache/';
-const FORMAT_PREFIX = `${CACHE_PREFIX}1/`;
+const FORMAT_PREFIX = `${CACHE_PREFIX}2/`;
 
 /** The name under which the time of a student's last complete sync is kept. */
 export const CHECKED_AT = 'checked-at';
@@ -55,23 +53,11 @@ function isIntact(name: string, data: unknown): boolean {
   });
 }
 
-export function toStorageValue(name: string, { savedAt, data }: CachedValue): string {
-  if (!monthOfResource(name)) return JSON.stringify({ savedAt, data });
-  const { entries, version } = data as DiaryEntries;
-  return JSON.stringify({ savedAt, data: { version, entries: packEntries(entries) } });
-}
-
 /** Undefined for a damaged value. */
 export function fromStorageValue(name: string, json: string | null): CachedValue | undefined {
   return unlessDamaged(() => {
-    const { savedAt, data } = JSON.parse(json ?? '') as {
-      savedAt: unknown;
-      data: { entries: PackedEntries };
-    };
-    const whole = monthOfResource(name) ? { ...data, entries: unpackEntries(data.entries) } : data;
-    return typeof savedAt === 'number' && isIntact(name, whole)
-      ? { savedAt, data: whole }
-      : undefined;
+    const { savedAt, data } = JSON.parse(json ?? '') as Record<string, unknown>;
+    return typeof savedAt === 'number' && isIntact(name, data) ? { savedAt, data } : undefined;
   });
 }
 

@@ -8,7 +8,6 @@ import {
   fromStorageValue,
   monthsFartherThan,
   toStorageKey,
-  toStorageValue,
   type CachedValue,
 } from './cache-format';
 import { queryClient } from './query-client';
@@ -53,9 +52,9 @@ export async function restoreCache(isWanted: ScopeTest): Promise<void> {
   if (damaged.size > 0) await removeKeys((storageKey) => damaged.has(storageKey));
 }
 
-async function store(key: StudentKey, value: CachedValue): Promise<void> {
+export async function storeCached(key: StudentKey, value: CachedValue): Promise<void> {
   const storageKey = toStorageKey(key);
-  const json = toStorageValue(key[2], value);
+  const json = JSON.stringify(value);
   const write = (): Promise<void> => AsyncStorage.setItem(storageKey, json);
   if (await writeMakingRoom(write, monthsFartherThan(storageKey))) return;
   // The older copy would pass for current on the next launch.
@@ -68,7 +67,7 @@ export function persistCache(isLinked: ScopeTest): void {
     if (isRestoring || event.type !== 'updated' || event.action.type !== 'success') return;
     const { queryKey, state } = event.query;
     if (!isStudentKey(queryKey) || !passes(queryKey, isLinked)) return;
-    store(queryKey, { savedAt: state.dataUpdatedAt, data: state.data }).catch(console.warn);
+    storeCached(queryKey, { savedAt: state.dataUpdatedAt, data: state.data }).catch(console.warn);
   });
 }
 

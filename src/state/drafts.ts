@@ -7,7 +7,11 @@ import { accountKey, scopeKey, type Scope } from './scope';
 import { stored } from './stored';
 
 /** A new request, or a follow-up, which uses only `message`. */
-export type Draft = NewRequest & { id: string };
+export type Draft = NewRequest & {
+  id: string;
+  /** The app filled it in, and the user has not touched it. */
+  isSuggested?: boolean;
+};
 
 export const BLANK_DRAFT: Draft = {
   id: '',
@@ -23,9 +27,20 @@ export function draftKey(scope: Scope, requestId = ''): string {
   return `${scopeKey(scope)}/${requestId}`;
 }
 
-export function editDraft(key: string, change: Partial<NewRequest>): void {
+export function editDraft(key: string, change: Partial<Draft>): void {
   const draft = useDrafts.getState()[key] ?? { ...BLANK_DRAFT, id: randomId() };
-  useDrafts.setState({ [key]: { ...draft, ...change } });
+  useDrafts.setState({ [key]: { ...draft, isSuggested: false, ...change } });
+}
+
+function isWritten({ subject, message, isSuggested }: Draft): boolean {
+  return !isSuggested && (subject + message).trim() !== '';
+}
+
+/** False, with nothing changed, if the user has written something there. */
+export function suggestDraft(key: string, suggestion: Partial<NewRequest>): boolean {
+  if (isWritten(useDrafts.getState()[key] ?? BLANK_DRAFT)) return false;
+  editDraft(key, { ...suggestion, isSuggested: true });
+  return true;
 }
 
 /** The same while the draft reads the same, so a retry never sends twice and an edit is never lost. */
@@ -43,7 +58,5 @@ export function isDraftOf(account: Account, key: string): boolean {
 }
 
 export function hasWriting(drafts: Record<string, Draft>, account: Account): boolean {
-  return Object.entries(drafts).some(
-    ([key, { subject, message }]) => isDraftOf(account, key) && (subject + message).trim() !== '',
-  );
+  return Object.entries(drafts).some(([key, draft]) => isDraftOf(account, key) && isWritten(draft));
 }

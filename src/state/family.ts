@@ -4,6 +4,7 @@ import type { Account, School } from '@/core/api/profile';
 import type { Sibling } from '@/core/rules/siblings';
 import type { FailureCode } from '@/src/services/failure';
 
+import { sessionFrom1 } from './migrations/stores';
 import type { Scope } from './scope';
 import { stored } from './stored';
 
@@ -21,7 +22,11 @@ export const useAccess = create<Access>(() => ({ token: null, endedBy: null }));
 type StoredFamily = { family: Family | null; eventCursor: string | null };
 
 export const NO_FAMILY: StoredFamily = { family: null, eventCursor: null };
-export const useStoredFamily = stored<StoredFamily>('session', NO_FAMILY);
+export const useStoredFamily = stored<StoredFamily>('session', NO_FAMILY, {
+  version: 2,
+  migrate: sessionFrom1,
+  isPerTab: true,
+});
 
 export function linkedStudents(): LinkedStudent[] {
   return useStoredFamily.getState().family?.students ?? [];

@@ -11,8 +11,9 @@ import { eraseStoredCache, persistCache, restoreCache } from './cache-storage';
 import { useDrafts } from './drafts';
 import { isLinked, linkedStudents, NO_FAMILY, useAccess, useStoredFamily } from './family';
 import { useMarks } from './marks';
+import { migrateCache } from './migrations/cache';
 import { usePreferences } from './preferences';
-import { useUnsentReads } from './remark-reads';
+import { useUnsentReads } from './reads';
 import { handleFailure } from './session';
 import { followCache } from './years';
 
@@ -22,10 +23,12 @@ async function restoreSession(): Promise<void> {
     if ((await AsyncStorage.getAllKeys()).length === 0) await eraseToken();
     usePreferences.setState({ installationId: randomId() });
   }
+  const { family } = useStoredFamily.getState();
+  if (family) await migrateCache(family);
   const token = await readToken();
   // Also finishes a sign-out that was cut short.
   if (!token) {
-    if (useStoredFamily.getState().family) useStoredFamily.setState(NO_FAMILY);
+    if (family) useStoredFamily.setState(NO_FAMILY);
     await eraseStoredCache(() => true);
   }
   useAccess.setState({ token });

@@ -12,13 +12,17 @@ type Preferences = {
   installationId: string | null;
 };
 
-export const usePreferences = stored<Preferences>('preferences', {
-  theme: 'system',
-  notify: { remark: true, reply: true, homework: true, test: true, timetable: true },
-  activeStudentId: null,
-  hasAskedToNotify: false,
-  installationId: null,
-});
+export const usePreferences = stored<Preferences>(
+  'preferences',
+  {
+    theme: 'system',
+    notify: { remark: true, reply: true, homework: true, test: true, timetable: true },
+    activeStudentId: null,
+    hasAskedToNotify: false,
+    installationId: null,
+  },
+  { version: 1, isPerTab: true },
+);
 
 export function chooseTheme(theme: ThemeMode): void {
   usePreferences.setState({ theme });

@@ -11,7 +11,7 @@ import { NO_FAMILY, useAccess, useStoredFamily } from './family';
 import { chooseStudent } from './preferences';
 import { acceptProfile, denyStudent, forgetDenials } from './profile';
 import { queryClient } from './query-client';
-import { useUnsentReads } from './remark-reads';
+import { useUnsentReads } from './reads';
 import { setSearchText } from './search';
 import { keep } from './stored';
 import { closeSwitcher } from './switcher';

@@ -12,7 +12,7 @@ import { CHECKED_AT } from './cache-format';
 import { isLinked, linkedStudents, useStoredFamily } from './family';
 import { forgetDenials, reloadProfile } from './profile';
 import { queryClient, resourceQuery } from './query-client';
-import { sendUnsentReads } from './remark-reads';
+import { sendUnsentReads } from './reads';
 import { studentKey, type Scope } from './scope';
 import { useYears, yearOf } from './years';
 

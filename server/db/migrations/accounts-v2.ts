@@ -1,1 +1,1 @@
-export const accountsV2: string[] = [];
+export const accountsV2: string[] = ['alter table requests add column "unreadReplyId" text'];

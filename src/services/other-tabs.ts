@@ -1,0 +1,9 @@
+import { Platform } from 'react-native';
+
+/** Calls back when another tab of the browser changes a stored value. A phone runs the app once. */
+export function onChangeInOtherTab(key: string, handler: () => void): void {
+  if (Platform.OS !== 'web') return;
+  window.addEventListener('storage', (event) => {
+    if (event.key === key) handler();
+  });
+}
