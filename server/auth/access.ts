@@ -24,6 +24,7 @@ export function visibleStudents(caller: Caller): Promise<VisibleStudent[]> {
       .select(['id', 'name', 'rollNo'])
       .where('links.schoolId', '=', schoolId)
       .where('accountId', '=', accountId)
+      .where('withdrawn', '=', 0)
       .orderBy('position')
       .execute();
     const histories = await findHistories(caller, 'memberships', idsOf(students));

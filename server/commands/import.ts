@@ -2,7 +2,7 @@ import { setFlagsFromString } from 'node:v8';
 
 import { NotEnrolledError, type Database } from '../db/database';
 import { findSchoolDetails } from '../db/school-details';
-import type { ReadRecords } from '../readers/csv/read-csv';
+import type { ReadRecords } from '../readers/read-records';
 import { describeProblem, RecordsError } from '../records/document';
 import { loadRecords } from '../records/load';
 import { existingSourceOf, withDatabase, type DatabaseOptions } from './database';
@@ -34,7 +34,7 @@ export function runImport(
     const school = await findSchoolDetails({ sql: db.reader, schoolId });
     let read: ReadRecords | undefined;
     try {
-      read = readPaths(paths, options, school?.timeZone);
+      read = await readPaths(paths, options, school?.timeZone);
       const onProgress = progressReporter();
       const result = await loadRecords(db, schoolId, read.document, { dryRun, onProgress });
 

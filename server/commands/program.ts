@@ -90,11 +90,14 @@ export function createProgram(): Command {
 
   databaseCommand(program, 'import', "load a school's records")
     .argument('<school-id>', 'the id that the school was enrolled with')
-    .argument('<paths...>', 'one JSON records document, or CSV files and folders of them')
+    .argument(
+      '<paths...>',
+      'one JSON records document, or CSV, Excel, Untis and aSc files and folders of them',
+    )
     .option('--dry-run', 'check and count, but change nothing')
     .addOption(new Option('--date-order <order>', 'how to read 03/04/2027').choices(DATE_ORDERS))
     .option('--encoding <name>', "the files' text encoding", parse.parseEncoding, 'utf-8')
-    .option('--ignore-column <name>', 'leave this CSV column out; repeatable', parse.collect)
+    .option('--ignore-column <[file:]name>', 'leave this column out; repeatable', parse.collect)
     .addHelpText('after', IMPORT_HELP)
     .action(async (id, paths, options) => (await import('./import')).runImport(id, paths, options));
 

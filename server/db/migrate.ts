@@ -6,8 +6,11 @@ import { firstTables } from './migrations/first-tables';
 import { recordsV2 } from './migrations/records-v2';
 import type { Sql } from './tables';
 
-/** Append only. Each is a list of statements that both databases run. */
-const MIGRATIONS = [firstTables, [...recordsV2, ...accountsV2, ...eventsV2]];
+/** A statement that both databases run, or code for what SQL cannot work out. */
+type Step = string | ((sql: Sql) => Promise<void>);
+
+/** Append only. */
+const MIGRATIONS: Step[][] = [firstTables, [...recordsV2, ...accountsV2, ...eventsV2]];
 
 /**
  * Runs inside the caller's transaction. Kysely's migrator uses none on SQLite, where a crash would
@@ -20,9 +23,10 @@ export async function migrate(sql: Sql): Promise<void> {
     throw new Error('This database was written by a newer School Diary. Upgrade to open it.');
   }
 
-  for (const [index, statements] of MIGRATIONS.entries()) {
+  for (const [index, steps] of MIGRATIONS.entries()) {
     if (index < applied.length) continue;
-    for (const statement of statements) await raw.raw(statement).execute(sql);
+    for (const step of steps)
+      await (typeof step === 'string' ? raw.raw(step).execute(sql) : step(sql));
     await sql
       .insertInto('schemaVersion')
       .values({ version: index + 1 })

@@ -1,8 +1,21 @@
+import type { SchoolDate } from '@/core/api/common';
 import type { School } from '@/core/api/profile';
+import type { WeekPattern } from '@/core/api/timetable';
+import type { AcademicYear } from '@/core/schedule/calendar';
 
-import type { SchoolScope } from './tables';
+import { nearestForm } from './spans';
+import type { SchoolScope, Span } from './tables';
 
-export type SchoolDetails = Omit<School, 'utcOffsets'> & { googleDomains: string[] };
+export type WeekForm = Omit<WeekPattern, keyof Span> & Span;
+
+export type SchoolDetails = Omit<School, 'utcOffsets'> & {
+  googleDomains: string[];
+  textFormat: 'plain' | 'html';
+  /** Every year that the school has sent, oldest first. Never empty. */
+  years: AcademicYear[];
+  /** Oldest first. They cover every date. */
+  weekForms: WeekForm[];
+};
 
 /** Undefined until the school's first load. */
 export async function findSchoolDetails({
@@ -15,4 +28,23 @@ export async function findSchoolDetails({
     .where('id', '=', schoolId)
     .executeTakeFirst();
   return school?.details ? (JSON.parse(school.details) as SchoolDetails) : undefined;
+}
+
+/** A year is in force until it ends, and after that until the school sends the next. */
+export function yearOn({ years }: Pick<SchoolDetails, 'years'>, date: SchoolDate): AcademicYear {
+  return years.reduce((year, next) => (year.academicYearEnd < date ? next : year));
+}
+
+export function weekFormOn(
+  { weekForms }: Pick<SchoolDetails, 'weekForms'>,
+  date: SchoolDate,
+): WeekForm {
+  return nearestForm(weekForms, date) as WeekForm;
+}
+
+/** The school as the API gives it on that date. */
+export function schoolOn(details: SchoolDetails, date: SchoolDate): Omit<School, 'utcOffsets'> {
+  const { id, name, attendanceThreshold, active, timeZone } = details;
+  const { workingDays } = weekFormOn(details, date);
+  return { id, name, attendanceThreshold, ...yearOn(details, date), workingDays, active, timeZone };
 }

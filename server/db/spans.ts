@@ -6,6 +6,7 @@ import type { Span } from './tables';
 
 export const EARLIEST = '0000-01-01';
 export const LATEST = '9999-12-31';
+export const ALWAYS: Span = { validFrom: EARLIEST, validTo: LATEST };
 
 export function spanOfYear(year: AcademicYear): Span {
   return { validFrom: year.academicYearStart, validTo: year.academicYearEnd };

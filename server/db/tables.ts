@@ -4,12 +4,15 @@ import type { AttendanceStatus } from '@/core/api/attendance';
 import type { BellTime, SchoolDate } from '@/core/api/common';
 import type { Account } from '@/core/api/profile';
 import type { RemarkCategory } from '@/core/api/remarks';
+import type { LessonChange, SlotKind, SpecialDay } from '@/core/api/timetable';
 
 import type { AccountTables } from './account-tables';
 import type { Flag, Identified, InSchool, Instant, Json } from './columns';
 import type { EventTables } from './event-tables';
 
 export type SchoolClass = { className: string; section: string };
+/** Rows are matched by `classKey`, never by a class's spelling. */
+export type InClass = SchoolClass & { classKey: string };
 /** Inclusive. An open end is `EARLIEST` or `LATEST`. */
 export type Span = { validFrom: SchoolDate; validTo: SchoolDate };
 
@@ -35,27 +38,47 @@ export type Tables = AccountTables &
       passwordHash: string | null;
       googleSubject: string | null;
       disabled: Flag;
+      /** Left out of a complete export. It is shut out until an import names it again. */
+      withdrawn: Flag;
+      /** The hash of each password that the school has sent, newest first. */
+      sentPasswords: Json;
     };
-    students: Identified & { name: string; rollNo: string; position: number };
+    students: Identified & { name: string; rollNo: string; position: number; withdrawn: Flag };
     /** The class that a student was in, over time. */
-    memberships: Identified & Span & SchoolClass;
+    memberships: Identified & Span & InClass;
     links: InSchool & { accountId: string; studentId: string; relation: 'self' | 'parent' };
+    /** Links deleted by name, which an older export must not bring back. */
+    deletedLinks: InSchool & { accountId: string; studentId: string; deletedOn: SchoolDate };
     teachers: Identified & { name: string; subjects: Json; removed: Flag };
     /** One row for each form that a slot has had. */
     slots: Identified &
       Span &
-      SchoolClass & {
+      InClass & {
+        kind: SlotKind;
+        week: string | null;
         weekday: number;
         period: number;
+        lastPeriod: number;
         startTime: BellTime;
         endTime: BellTime;
         subject: string;
+        shortName: string | null;
+        group: string | null;
+        room: string | null;
         teacherId: string | null;
         studentIds: Json | null;
       };
+    /** Students whom a load added to a group's past, so that a correction can undo it. */
+    backdatedMembers: InSchool & {
+      slotId: string;
+      studentId: string;
+      validFrom: SchoolDate;
+      loadedOn: SchoolDate;
+    };
+    changes: InSchool & Omit<LessonChange, 'cancelled'> & { cancelled: Flag };
     /** Class, `slotSubject` and `studentIds` are copied from the slot, and outlive it. */
     entries: Identified &
-      SchoolClass & {
+      InClass & {
         slotId: string | null;
         slotSubject: string | null;
         studentIds: Json | null;
@@ -64,12 +87,16 @@ export type Tables = AccountTables &
         topic: string;
         homework: string | null;
         homeworkDue: SchoolDate | null;
+        test: Flag;
         teacherId: string | null;
         updatedAt: Instant;
         /** Set on first arrival. A day's entries sort by it. */
         arrival: string;
       };
-    holidays: InSchool & { date: SchoolDate; title: string };
+    /** The class is empty for the whole school. */
+    holidays: InSchool & InClass & { date: SchoolDate; endDate: SchoolDate; title: string };
+    weeks: InSchool & { date: SchoolDate; week: string };
+    specialDays: InSchool & SpecialDay;
     attendance: InSchool & { studentId: string; date: SchoolDate; status: AttendanceStatus };
     remarks: Identified & {
       studentId: string;
@@ -79,6 +106,8 @@ export type Tables = AccountTables &
       createdAt: Instant;
       readAt: Instant | null;
     };
+    /** Remarks dated after their load, whose notice is due on `date`. */
+    waitingRemarks: Identified & { date: SchoolDate };
     remarkReads: InSchool & { remarkId: string; accountId: string; readAt: Instant };
   };
 

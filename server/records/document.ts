@@ -4,6 +4,7 @@ import { attendanceStatusSchema } from '@/core/api/attendance';
 import { bellTimeSchema, idSchema, instantSchema, schoolDateSchema } from '@/core/api/common';
 import { accountSchema } from '@/core/api/profile';
 import { remarkCategorySchema } from '@/core/api/remarks';
+import { slotKindSchema } from '@/core/api/timetable';
 import { daysBetween } from '@/core/schedule/calendar';
 
 import { isStorable, storableText, UNSTORABLE } from '../db/storable-text';
@@ -23,6 +24,8 @@ const label = storableText.trim().max(200);
 const name = label.min(1, 'Must not be empty');
 const longText = storableText.max(10_000, 'Must be at most 10,000 characters');
 const weekday = z.int().min(1).max(7).describe('1 is Monday, 7 is Sunday.');
+const period = z.int().min(0).max(99);
+const flag = z.boolean().nullish();
 const schoolId = id.optional();
 
 function isTimeZone(timeZone: string): boolean {
@@ -41,6 +44,10 @@ export const schoolRowSchema = z
     academicYearStart: date,
     academicYearEnd: date,
     workingDays: z.array(weekday).min(1).max(7).optional(),
+    weekNames: z.array(name).max(12).optional(),
+    weeksSkipHolidays: z.boolean().optional(),
+    validFrom: date.nullish(),
+    textFormat: z.enum(['plain', 'html']).optional(),
     active: z.boolean().optional(),
     timeZone: name.refine(isTimeZone, 'Use an IANA name such as Asia/Kolkata').nullish(),
     googleDomains: z
@@ -58,7 +65,16 @@ export const schoolRowSchema = z
   });
 
 const linkKey = z.strictObject({ accountId: id, studentId: id });
-const holidayKey = z.strictObject({ date });
+const dateKey = z.strictObject({ date });
+const holidayKey = dateKey.extend({ className: name.nullish(), section: label.nullish() });
+/** A lesson is named by its slot, or by its class and period. */
+const lessonKey = holidayKey.extend({
+  slotId: id.nullish(),
+  period: period.nullish(),
+  subject: name.nullish(),
+  group: name.nullish(),
+  teacherId: id.nullish(),
+});
 const attendanceKey = z.strictObject({ studentId: id, date });
 
 /** One row of each list. */
@@ -74,6 +90,7 @@ export const rowSchemas = {
       .max(254)
       .regex(z.regexes.unicodeEmail, 'Is not an email address'),
     displayName: name,
+    previousName: name.nullish(),
     password: storableText.min(8, 'Must be at least 8 characters').max(256).optional(),
     disabled: z.boolean().optional(),
   }),
@@ -81,12 +98,13 @@ export const rowSchemas = {
     id,
     schoolId,
     name,
+    previousName: name.nullish(),
     className: name,
     section: label.default(''),
     rollNo: label.default(''),
     validFrom: date.nullish(),
   }),
-  links: linkKey.extend({ schoolId, relation: z.enum(['self', 'parent']) }),
+  links: linkKey.extend({ schoolId, relation: z.enum(['self', 'parent']), restore: flag }),
   teachers: z.strictObject({ id, schoolId, name, subjects: z.array(name).max(100).default([]) }),
   slots: z
     .strictObject({
@@ -94,15 +112,27 @@ export const rowSchemas = {
       schoolId,
       className: name,
       section: label.default(''),
+      kind: slotKindSchema.nullish(),
+      week: name.nullish(),
       weekday,
-      period: z.int().min(0).max(99),
+      period,
+      lastPeriod: period.nullish(),
       startTime: bellTimeSchema,
       endTime: bellTimeSchema,
       subject: name,
+      shortName: label.nullish(),
+      group: label.nullish(),
+      room: label.nullish(),
       teacherId: id.nullish(),
       validFrom: date.nullish(),
       validTo: date.nullish(),
       studentIds: z.array(id).max(MOST_ITEMS_IN_FIELD).nullish(),
+      wholeClass: flag,
+      corrected: flag,
+    })
+    .refine((row) => row.period <= (row.lastPeriod ?? row.period), {
+      path: ['lastPeriod'],
+      error: 'Is before period',
     })
     .refine((row) => row.startTime < row.endTime, {
       path: ['endTime'],
@@ -112,26 +142,46 @@ export const rowSchemas = {
       path: ['validTo'],
       error: 'Is before validFrom',
     }),
-  entries: z
-    .strictObject({
+  entries: lessonKey
+    .extend({
       id,
       schoolId,
-      slotId: id.nullish(),
-      date,
       topic: longText.default(''),
       homework: longText.nullish(),
       homeworkDue: date.nullish(),
-      teacherId: id.nullish(),
+      test: flag,
       updatedAt: instantSchema.nullish(),
-      className: name.nullish(),
-      section: label.nullish(),
-      subject: name.nullish(),
+      wholeClass: flag,
     })
     .refine((row) => !row.homeworkDue || row.date <= row.homeworkDue, {
       path: ['homeworkDue'],
       error: "Is before the entry's date",
     }),
-  holidays: holidayKey.extend({ schoolId, title: name }),
+  changes: lessonKey.extend({
+    schoolId,
+    cancelled: flag,
+    room: label.nullish(),
+    startTime: bellTimeSchema.nullish(),
+    endTime: bellTimeSchema.nullish(),
+    note: longText.nullish(),
+  }),
+  holidays: holidayKey
+    .extend({ schoolId, endDate: date.nullish(), title: name })
+    .refine((row) => row.date <= (row.endDate ?? row.date), {
+      path: ['endDate'],
+      error: 'Is before date',
+    })
+    .refine((row) => row.className || !row.section, {
+      path: ['className'],
+      error: 'Is required with section',
+    }),
+  weeks: dateKey.extend({ schoolId, week: name }),
+  specialDays: dateKey.extend({
+    schoolId,
+    follows: weekday,
+    week: name.nullish(),
+    title: label.nullish(),
+  }),
   attendance: attendanceKey.extend({ schoolId, status: attendanceStatusSchema }),
   remarks: z.strictObject({
     id,
@@ -153,7 +203,10 @@ export const deletedRowSchemas = {
   teachers: id,
   slots: id,
   entries: id,
+  changes: lessonKey,
   holidays: holidayKey,
+  weeks: dateKey,
+  specialDays: dateKey,
   attendance: attendanceKey,
   remarks: id,
 };

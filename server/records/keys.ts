@@ -14,6 +14,7 @@ const KEY_FIELD: Partial<Record<ListName, string>> = {
 
 function recordKey(list: ListName, row: string | Record<string, unknown>): string {
   if (typeof row === 'string') return row;
+  if (list === 'holidays') return keyOf(row.date, row.className, row.section);
   return 'id' in row ? String(row.id) : rowKey(list, row);
 }
 

@@ -1,3 +1,5 @@
+import type { SchoolDate } from '@/core/api/common';
+
 import type { Database, SchoolWrite } from '../db/database';
 import { findSchoolDetails } from '../db/school-details';
 import { spanOfYear } from '../db/spans';
@@ -29,6 +31,10 @@ export type LoadOptions = {
   now?: Clock;
   /** Checks and counts everything, and keeps nothing. */
   dryRun?: boolean;
+  /** The fields that each list's file has no column for. A stored record keeps their values. */
+  absentFields?: Partial<Record<ListName, string[]>>;
+  /** The document holds a timetable program's export, which replaces the last from today or `from`. */
+  timetable?: { source: 'untis' | 'asc'; from?: SchoolDate };
   onProgress?: (progress: LoadProgress) => void;
 };
 
@@ -52,7 +58,7 @@ type Prepared = Pick<Load, 'records' | 'passwordHashes' | 'result' | 'onProgress
 
 async function apply(write: SchoolWrite, prepared: Prepared, now: Date): Promise<void> {
   const stored = await findSchoolDetails(write);
-  const school = mergeSchool(stored, prepared.records.school);
+  const school = mergeSchool(stored, prepared.records);
   const load: Load = {
     ...write,
     ...prepared,

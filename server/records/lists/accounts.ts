@@ -70,6 +70,8 @@ function accountOf(
     passwordHash: passwordHash ?? stored?.passwordHash ?? null,
     googleSubject: stored?.email === email ? stored.googleSubject : null,
     disabled: (row.disabled ?? stored?.disabled) ? 1 : 0,
+    withdrawn: 0,
+    sentPasswords: passwordHash ? JSON.stringify([passwordHash]) : (stored?.sentPasswords ?? '[]'),
   };
 }
 

@@ -37,6 +37,7 @@ function entryOf(
     topic: row.topic,
     homework: row.homework?.trim() ? row.homework : null,
     homeworkDue: row.homeworkDue ?? null,
+    test: row.test ? (1 as const) : (0 as const),
     teacherId: row.teacherId ?? null,
   };
   const unchangedSince = stored && sameFields(content, stored) ? stored.updatedAt : undefined;

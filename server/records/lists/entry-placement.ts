@@ -1,7 +1,7 @@
 import { chunksOf, sameFields } from '@/core/collections';
 
 import { findRows, saveRows } from '../../db/bulk';
-import { classKey } from '../../db/classes';
+import { classKey, inClass } from '../../db/classes';
 import type { Histories } from '../../db/histories';
 import { formOn, nearestForm } from '../../db/spans';
 import type { Tables } from '../../db/tables';
@@ -11,12 +11,15 @@ import type { Row } from '../document';
 type Entry = Tables['entries'];
 type Slot = Tables['slots'];
 /** Who sees an entry, and under which subject unless it names its own. */
-export type Placement = Pick<Entry, 'className' | 'section' | 'slotSubject' | 'studentIds'>;
+export type Placement = Pick<
+  Entry,
+  'className' | 'section' | 'classKey' | 'slotSubject' | 'studentIds'
+>;
 
 const SLOTS_AT_A_TIME = 100;
 
-function placementIn({ className, section, subject, studentIds }: Slot): Placement {
-  return { className, section, slotSubject: subject, studentIds };
+function placementIn({ className, section, classKey, subject, studentIds }: Slot): Placement {
+  return { className, section, classKey, slotSubject: subject, studentIds };
 }
 
 /**
@@ -51,8 +54,7 @@ export function placeEntry(
     return undefined;
   }
   return {
-    className,
-    section: row.section ?? known?.section ?? '',
+    ...inClass({ className, section: row.section ?? known?.section ?? '' }),
     slotSubject: known?.slotSubject ?? null,
     studentIds: known?.studentIds ?? null,
   };

@@ -30,7 +30,7 @@ export async function loadLinks(load: Load): Promise<void> {
         hasStudent
       );
     })
-    .map((row) => ({ ...row, schoolId }));
+    .map(({ restore, ...row }) => ({ ...row, schoolId }));
   for (const { after } of await saveChanges(load, 'links', stored, links)) {
     load.effects.profiles.add(after.accountId);
   }

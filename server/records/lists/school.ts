@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { SchoolWrite } from '../../db/database';
 import type { SchoolDetails } from '../../db/school-details';
+import { ALWAYS } from '../../db/spans';
 import type { Load } from '../context';
 import { RecordsError } from '../document';
 import type { Records } from '../document';
@@ -17,7 +18,7 @@ const DEFAULTS = {
 /** The school as the document leaves it. A field left out keeps its value. */
 export function mergeSchool(
   stored: SchoolDetails | undefined,
-  row: Records['school'],
+  { school: row, weeks = [] }: Records,
 ): SchoolDetails {
   if (!row) {
     if (stored) return stored;
@@ -25,10 +26,25 @@ export function mergeSchool(
     throw new RecordsError([{ list: 'school', row: null, field: null, cause }]);
   }
   const old = stored ?? DEFAULTS;
+  const workingDays = [...new Set(row.workingDays ?? old.workingDays)].sort();
+  const {
+    id,
+    name,
+    academicYearStart,
+    academicYearEnd,
+    weekNames = [],
+    weeksSkipHolidays = false,
+  } = row;
   return {
-    ...row,
+    id,
+    name,
+    academicYearStart,
+    academicYearEnd,
+    textFormat: row.textFormat ?? 'plain',
+    years: [{ academicYearStart, academicYearEnd }],
+    weekForms: [{ workingDays, weekNames, weeksSkipHolidays, weeks, ...ALWAYS }],
     attendanceThreshold: row.attendanceThreshold ?? old.attendanceThreshold,
-    workingDays: [...new Set(row.workingDays ?? old.workingDays)].sort(),
+    workingDays,
     active: row.active ?? old.active,
     timeZone: row.timeZone === undefined ? old.timeZone : row.timeZone,
     googleDomains: [...new Set(row.googleDomains ?? old.googleDomains)].sort(),

@@ -1,6 +1,6 @@
 import { groupBy } from '@/core/collections';
 
-import { classKey } from '../../db/classes';
+import { classKey, inClass } from '../../db/classes';
 import { findHistories, replaceHistories } from '../../db/histories';
 import type { Histories } from '../../db/histories';
 import { LATEST } from '../../db/spans';
@@ -15,9 +15,33 @@ import { followSlots } from './entry-placement';
 type SlotContent = Omit<Tables['slots'], keyof Span>;
 
 function statementOf(schoolId: string, row: Row<'slots'>): Statement<SlotContent> {
-  const { validFrom, validTo, teacherId = null, studentIds, ...fields } = row;
+  const {
+    validFrom,
+    validTo,
+    teacherId = null,
+    studentIds,
+    wholeClass,
+    corrected,
+    ...fields
+  } = row;
   const takers = studentIds ? JSON.stringify([...new Set(studentIds)].sort()) : null;
-  return { content: { ...fields, schoolId, teacherId, studentIds: takers }, validFrom, validTo };
+  return {
+    content: {
+      ...fields,
+      ...inClass(row),
+      kind: row.kind ?? 'lesson',
+      week: row.week ?? null,
+      lastPeriod: row.lastPeriod ?? row.period,
+      shortName: row.shortName || null,
+      group: row.group || null,
+      room: row.room || null,
+      schoolId,
+      teacherId,
+      studentIds: takers,
+    },
+    validFrom,
+    validTo,
+  };
 }
 
 async function checkReferences(load: Load): Promise<void> {

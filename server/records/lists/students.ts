@@ -1,6 +1,7 @@
 import { byId, groupBy, idsOf } from '@/core/collections';
 
 import { findRows, removeRows } from '../../db/bulk';
+import { inClass } from '../../db/classes';
 import { findHistories, replaceHistories } from '../../db/histories';
 import type { Histories } from '../../db/histories';
 import { eraseRequests } from '../../requests/erase';
@@ -41,6 +42,7 @@ async function saveDetails(load: Load, rowsById: RowsById): Promise<Set<string>>
       name,
       rollNo,
       position: storedById.get(id)?.position ?? next++,
+      withdrawn: 0 as const,
     }));
   const changes = await saveChanges(load, 'students', stored, students);
   return new Set(idsOf(changes.map((change) => change.after)));
@@ -54,7 +56,7 @@ async function saveClasses(load: Load, rowsById: RowsById): Promise<string[]> {
   for (const [id, rows] of rowsById) {
     const before = stored.get(id) ?? [];
     const statements = rows.map(({ className, section, validFrom }) => ({
-      content: { schoolId, id, className, section },
+      content: { schoolId, id, ...inClass({ className, section }) },
       validFrom,
     }));
     const after = revise(before, statements, { today, reachesBack: true });
