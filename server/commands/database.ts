@@ -1,9 +1,13 @@
-import { existsSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { openDatabase, type Database, type DatabaseSource } from '../db/open';
 
 export type DatabaseOptions = { database: string };
+
+// From SQLite's file format.
+const WRITE_VERSION_AT = 18;
+const WITHOUT_LOG = 1;
 
 export function sourceOf({ database }: DatabaseOptions): DatabaseSource {
   if (/^postgres(ql)?:\/\//.test(database)) return { url: database };
@@ -30,10 +34,30 @@ export function describeSource(source: DatabaseSource): string {
   return 'file' in source ? source.file : 'PostgreSQL';
 }
 
+/**
+ * A backup's header says that it has no write-ahead log. A log beside it was left by the database
+ * that it replaced, and SQLite would play it into the backup and damage it.
+ */
+function refuseStrayLog(file: string): void {
+  const log = `${file}-wal`;
+  if (!existsSync(file) || !statSync(log, { throwIfNoEntry: false })?.size) return;
+  const header = Buffer.alloc(WRITE_VERSION_AT + 1);
+  // Closing a file drops the process's locks on it, so this must come before SQLite opens it.
+  const descriptor = openSync(file, 'r');
+  readSync(descriptor, header);
+  closeSync(descriptor);
+  if (header[WRITE_VERSION_AT] === WITHOUT_LOG) {
+    throw new Error(
+      `${log} belongs to the database that this backup replaced, and would damage it. Move it and ${file}-shm away.`,
+    );
+  }
+}
+
 export async function withDatabase(
   source: DatabaseSource,
   work: (db: Database) => Promise<void>,
 ): Promise<void> {
+  if ('file' in source) refuseStrayLog(source.file);
   const db = await openDatabase(source).catch((cause: unknown) => {
     throw new Error(`Cannot open ${describeSource(source)}`, { cause });
   });

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { copyFileSync, readdirSync, statSync } from 'node:fs';
+import { copyFileSync, readdirSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -94,6 +94,19 @@ describe.concurrent.each(DATABASES)('durability on $name', ({ url }) => {
     else copyFileSync(file, restored.database);
     expect(await storedReplies(restored, token)).toEqual(expect.arrayContaining(beforeBackup));
   });
+});
+
+it("keeps a crashed server's log out of a backup that is copied back", async (test) => {
+  const { diary } = await installOakfield(test);
+  const server = await diary.listen('serve');
+  await diary.succeed('backup', 'nightly');
+  await signIn(server, GRACE);
+  await server.stop('SIGKILL');
+  copyFileSync(path.join(diary.folder, 'nightly'), diary.database);
+
+  await expect(diary.listen('serve')).rejects.toThrow(/db-wal belongs to the database that/);
+  for (const log of ['wal', 'shm']) rmSync(`${diary.database}-${log}`);
+  await signIn(await diary.listen('serve'), GRACE);
 });
 
 it('leaves no file behind when a backup fails', async (test) => {

@@ -4,7 +4,10 @@ import { idsOf } from '@/core/collections';
 import { visibleStudents } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { authenticate } from '../auth/sessions';
+import { instant } from '../db/time';
 import type { Services } from '../http/services';
+import { cursorAt } from './cursor';
+import type { EventCursor } from './cursor';
 import type { EventWatcher } from './watcher';
 
 /** One `changed` for a student says as much as ten. */
@@ -18,14 +21,21 @@ function withoutRepeats(events: SchoolEvent[]): SchoolEvent[] {
 }
 
 /** Up to the caller's `sequence`, which is therefore the cursor that follows them. */
-async function eventsAfter(caller: Caller, after: number): Promise<SchoolEvent[]> {
-  if (after >= caller.sequence) return [];
+async function eventsAfter(
+  caller: Caller,
+  { sequence, time }: EventCursor,
+): Promise<SchoolEvent[]> {
+  const isRestored = time !== undefined && (await cursorAt(caller, sequence)).time > time;
+  if (sequence >= caller.sequence && !isRestored) return [];
   const rows = await caller.sql
     .selectFrom('events')
     .select('event')
     .where('schoolId', '=', caller.schoolId)
     .where('accountId', '=', caller.accountId)
-    .where((eb) => eb.between('sequence', after + 1, caller.sequence))
+    .where('sequence', '<=', caller.sequence)
+    .where((eb) =>
+      isRestored ? eb('createdAt', '>', instant(time)) : eb('sequence', '>', sequence),
+    )
     .orderBy('sequence')
     .orderBy('position')
     .execute();
@@ -38,14 +48,14 @@ async function eventsAfter(caller: Caller, after: number): Promise<SchoolEvent[]
 export async function pollEvents(
   services: Services,
   watcher: EventWatcher,
-  { caller, after, over }: { caller: Caller; after: number | undefined; over: AbortSignal },
+  { caller, after, over }: { caller: Caller; after: EventCursor | undefined; over: AbortSignal },
 ): Promise<EventPage> {
-  const cursor = String(caller.sequence);
-  // A cursor from the future, as after a restore from backup, starts afresh too.
-  if (after === undefined || after > caller.sequence) return { events: [], cursor };
+  const current = await cursorAt(caller, caller.sequence);
+  const cursor = `${current.sequence}.${current.time}`;
+  if (!after) return { events: [], cursor };
 
   const events = await eventsAfter(caller, after);
   if (events.length > 0 || !(await watcher.wait(caller, over))) return { events, cursor };
   const woken = await authenticate(services, caller.tokenHash);
-  return pollEvents(services, watcher, { caller: woken, after: caller.sequence, over });
+  return pollEvents(services, watcher, { caller: woken, after: current, over });
 }

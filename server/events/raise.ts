@@ -25,7 +25,8 @@ export async function raiseEvents(
     sequence,
     position,
     accountId,
-    event: JSON.stringify({ id: `${sequence}-${position}`, ...event }),
+    // With the time, so that a database restored from a backup gives no id twice.
+    event: JSON.stringify({ id: `${sequence}-${position}-${now.getTime()}`, ...event }),
     createdAt,
   }));
   await saveRows(write, 'events', rows);

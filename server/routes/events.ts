@@ -2,16 +2,14 @@ import { z } from 'zod';
 
 import { eventPageSchema } from '@/core/api/events';
 
+import { eventCursorSchema } from '../events/cursor';
 import { pollEvents } from '../events/poll';
 import { EventWatcher } from '../events/watcher';
 import type { Api } from '../http/api';
 import type { Services } from '../http/services';
 
 const eventsQuery = z.object({
-  after: z
-    .string()
-    .regex(/^\d{1,10}$/, 'Use a cursor from an earlier answer')
-    .transform(Number)
+  after: eventCursorSchema
     .optional()
     .describe('Without it, the answer comes at once with the current cursor.'),
   wait: z.coerce.number().min(0).max(25).default(0).describe('Seconds to wait for an event.'),

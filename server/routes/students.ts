@@ -87,11 +87,17 @@ export function studentRoutes(api: Api, services: Services): void {
       schema: {
         summary: 'Mark a remark as read by the caller',
         params: idParams,
+        querystring: z.object({
+          version: z
+            .string()
+            .optional()
+            .describe('The version that was read. A remark rewritten since stays unread.'),
+        }),
         response: noContent,
       },
     },
-    async ({ caller, params }, reply) => {
-      await writeAs(services, caller, (locked) => markRemarkRead(locked, params.id));
+    async ({ caller, params, query }, reply) => {
+      await writeAs(services, caller, (locked) => markRemarkRead(locked, params.id, query.version));
       return reply.code(204).send();
     },
   );
