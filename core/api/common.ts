@@ -17,6 +17,7 @@ export const errorCodeSchema = z.enum([
   'invalid',
   'unauthenticated',
   'wrong_password',
+  'wrong_current_password',
   'access_denied',
   'unregistered_domain',
   'account_not_linked',

@@ -119,6 +119,15 @@ export async function startSession(
   return token;
 }
 
-export async function endSession({ sql, tokenHash }: Caller): Promise<void> {
+export async function endSession({
+  sql,
+  tokenHash,
+}: Pick<Caller, 'sql' | 'tokenHash'>): Promise<void> {
   await sql.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}
+
+/** Anyone may ask, so a hash that names no session takes no lock. */
+export async function revokeSession({ db }: Services, tokenHash: string): Promise<void> {
+  const session = await findSession(db.reader, tokenHash);
+  if (session) await db.writeSchool(session.schoolId, ({ sql }) => endSession({ sql, tokenHash }));
 }

@@ -4,6 +4,8 @@ const ERRORS: Record<ErrorCode, { status: number; message: string }> = {
   invalid: { status: 400, message: 'The request is not valid.' },
   unauthenticated: { status: 401, message: 'Sign in again.' },
   wrong_password: { status: 401, message: 'Wrong email or password.' },
+  // Not a 401, which tells an app that its session has ended.
+  wrong_current_password: { status: 403, message: 'That is not your current password.' },
   access_denied: { status: 403, message: 'Access denied' },
   unregistered_domain: { status: 403, message: 'Use your school account' },
   account_not_linked: { status: 403, message: 'Your account is not linked to an enrolled school' },

@@ -1,13 +1,24 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { DiskFullError } from '../db/disk-full';
 import { RecordsError } from '../records/document';
 import { ApiError, TooManyError } from './api-error';
+
+const FASTIFY_REFUSALS: Record<string, string> = {
+  FST_ERR_CTP_INVALID_JSON_BODY:
+    'The body is not valid JSON: check its quotes, commas and brackets.',
+  FST_ERR_CTP_EMPTY_JSON_BODY: 'The body is empty: send a JSON object.',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: '"Content-Type" must be application/json.',
+  FST_ERR_CTP_INVALID_CONTENT_LENGTH: '"Content-Length" must be the size of the body in UTF-8.',
+  FST_ERR_BAD_URL: 'The address is not valid: it has a broken percent escape.',
+};
 
 function asApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error.statusCode === 413) return new ApiError('too_large');
-  // Fastify's own refusals: a schema not met, a body that is not JSON, a malformed address.
-  if (error.statusCode && error.statusCode < 500) return new ApiError('invalid', error.message);
+  if (error instanceof DiskFullError) return new ApiError('server_error', `${error.message}.`);
+  if (error.statusCode && error.statusCode < 500)
+    return new ApiError('invalid', FASTIFY_REFUSALS[error.code] ?? error.message);
   return new ApiError('server_error');
 }
 

@@ -8,6 +8,7 @@ import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { instant } from '../db/time';
 import { ApiError } from '../http/api-error';
+import { refuseProblems } from '../http/validation';
 import { findStudentTeacher } from '../reads/timetable';
 import { addMessage, tellAuthor, updateRequest } from './changes';
 import { eraseRequests } from './erase';
@@ -41,8 +42,7 @@ export async function createRequest(
 ): Promise<OwnRequest> {
   const { sql, schoolId, accountId, sequence, now } = caller;
   const student = await requireStudent(caller, studentId);
-  const problems = Object.values(requestProblems(draft));
-  if (problems.length > 0) throw new ApiError('invalid', problems.join(' '));
+  refuseProblems(requestProblems(draft));
 
   return sendOnce(
     caller,
@@ -75,8 +75,7 @@ export async function followUp(
   idempotencyKey: string | undefined,
 ): Promise<OwnRequest> {
   const thread = await requireOwnThread(caller, id);
-  const problem = followUpProblem(body);
-  if (problem) throw new ApiError('invalid', problem);
+  refuseProblems({ body: followUpProblem(body) });
   const sending = { sender: caller.accountId, target: id, idempotencyKey, now: caller.now };
   return sendOnce(caller, sending, () => addMessage(caller, thread, 'user', body));
 }

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { profileSchema, signInSchema } from '@/core/api/profile';
+import { PASSWORD_MAX } from '@/core/rules/passwords';
 
+import { changePassword } from '../auth/change-password';
 import { registerDevice } from '../auth/devices';
-import { endSession, writeAs } from '../auth/sessions';
+import { endSession, revokeSession, writeAs } from '../auth/sessions';
 import { signInWithPassword } from '../auth/sign-in';
 import { storableText } from '../db/storable-text';
 import { noContent } from '../http/api';
@@ -16,7 +18,16 @@ import { readProfile } from '../reads/profile';
 
 const credentialsSchema = z.object({
   email: storableText.trim().toLowerCase().min(1).max(254),
-  password: z.string().min(1).max(256),
+  password: z.string().min(1).max(PASSWORD_MAX),
+});
+
+const passwordChangeSchema = z.object({
+  current: credentialsSchema.shape.password,
+  next: storableText.describe('8 to 256 characters.'),
+});
+
+const revocationSchema = z.object({
+  tokenHash: z.hash('sha256', { error: "Must be the access token's SHA-256, in hex" }),
 });
 
 const deviceSchema = z.object({
@@ -39,6 +50,21 @@ export function accountRoutes(api: Api, services: Services): void {
       signInWithPassword(services, { email: body.email, address: ip }, body.password),
   );
 
+  api.post(
+    '/auth/password/change',
+    {
+      schema: {
+        summary: "Change the password, and end the account's other sessions",
+        body: passwordChangeSchema,
+        response: noContent,
+      },
+    },
+    async ({ caller, body, ip }, reply) => {
+      await changePassword(services, caller, { ...body, address: ip });
+      return reply.code(204).send();
+    },
+  );
+
   api.get(
     '/me',
     {
@@ -55,6 +81,22 @@ export function accountRoutes(api: Api, services: Services): void {
     { schema: { summary: 'End the session and its device registration', response: noContent } },
     async ({ caller }, reply) => {
       await writeAs(services, caller, endSession);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/revoke',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: "End a session by its token's hash, after a sign-out with no connection",
+        body: revocationSchema,
+        response: noContent,
+      },
+    },
+    async ({ body }, reply) => {
+      await revokeSession(services, Buffer.from(body.tokenHash, 'hex').toString('base64url'));
       return reply.code(204).send();
     },
   );

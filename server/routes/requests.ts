@@ -10,10 +10,10 @@ import type { Api } from '../http/api';
 import type { Services } from '../http/services';
 import { createRequest, deleteRequest, followUp, markReplyRead } from '../requests/family';
 
-const draftSchema = newRequestSchema.refine(
-  ({ subject, message }) => [subject, message].every(isStorable),
-  UNSTORABLE,
-);
+const draftSchema = newRequestSchema.extend({
+  subject: newRequestSchema.shape.subject.refine(isStorable, UNSTORABLE),
+  message: newRequestSchema.shape.message.refine(isStorable, UNSTORABLE),
+});
 
 export function requestRoutes(api: Api, services: Services): void {
   api.post(

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { accessOf } from '../http/authentication';
-import { DRAFT, remark, schoolRecords } from '../testing/school';
+import { DRAFT, PASSWORD, remark, schoolRecords } from '../testing/school';
 import { oakServer } from '../testing/server';
 import type { Client } from '../testing/server';
 
@@ -19,7 +19,8 @@ async function setUp() {
         });
       }),
   });
-  const newRequest = async () => (await server.mother.post('/students/asha/requests', DRAFT)).id;
+  const newRequest = async () =>
+    (await (await server.sessionOf('mother')).post('/students/asha/requests', DRAFT)).id;
   let requestId = await newRequest();
 
   /** Calls a route, with a sound body, about something of the mother's. */
@@ -28,7 +29,16 @@ async function setUp() {
     const path = url.replace(/(\w+)\/:id/, (_match, kind) => `${kind}/${ids[kind]}`);
     expect(path).not.toMatch(/:|undefined/);
     const body =
-      method === 'POST' ? { ...DRAFT, body: 'Hello', token: 'phone', platform: 'ios' } : undefined;
+      method === 'POST'
+        ? {
+            ...DRAFT,
+            body: 'Hello',
+            token: 'phone',
+            platform: 'ios',
+            current: PASSWORD,
+            next: 'a new password',
+          }
+        : undefined;
     return client.call(method, `${path}?date=2027-01-11`, method === 'PUT' ? {} : body);
   }
 
@@ -58,6 +68,7 @@ it('has only these public routes, and none of the stand-in', async () => {
     'POST /auth/google',
     'POST /auth/google/exchange',
     'POST /auth/password',
+    'POST /auth/revoke',
   ]);
   expect(
     routes.filter(({ url, access }) => url.startsWith('/school/') !== (access === 'schoolKey')),
