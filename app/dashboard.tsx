@@ -2,9 +2,10 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useDeferredValue, useEffect, type ReactNode } from 'react';
 
 import { AttendanceTile } from '@/components/dashboard/AttendanceTile';
+import { DayCard } from '@/components/dashboard/DayCard';
 import { HomeworkTile } from '@/components/dashboard/HomeworkTile';
 import { LatestRemarkCard } from '@/components/dashboard/LatestRemarkCard';
-import { LessonsCard } from '@/components/dashboard/LessonsCard';
+import { SiblingLines } from '@/components/dashboard/SiblingLines';
 import { Tiles } from '@/components/dashboard/Tile';
 import { Body } from '@/components/layout/Body';
 import { Screen } from '@/components/layout/Screen';
@@ -34,11 +35,12 @@ export function DashboardScreen({ navigation, route }: Props): ReactNode {
     <Screen eyebrow={school.name} title={greeting(now.time)} hasChip={false}>
       <Body>
         <StudentCard />
+        <DayCard />
+        <SiblingLines />
         <Tiles>
           <HomeworkTile />
           <AttendanceTile />
         </Tiles>
-        <LessonsCard />
         {hasPainted && <LatestRemarkCard />}
       </Body>
     </Screen>

@@ -1,33 +1,27 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { AskAboutContext } from '@/components/diary/ask-about';
 import { DateBar } from '@/components/diary/DateBar';
 import { DayPage } from '@/components/diary/DayPage';
 import { DayPager } from '@/components/diary/DayPager';
+import { HomeworkButton } from '@/components/diary/HomeworkButton';
 import { LinkedEntryCheck } from '@/components/diary/LinkedEntryCheck';
 import { WeekStrip } from '@/components/diary/WeekStrip';
 import { Screen } from '@/components/layout/Screen';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
 import type { SchoolDate } from '@/core/api/common';
 import { fullDate } from '@/core/rules/date-labels';
-import { classLabel } from '@/core/rules/siblings';
-import { classOn } from '@/core/schedule/timetable';
 import type { DiaryStackParams } from '@/hooks/routes';
-import { useDiaryAround } from '@/hooks/use-diary';
+import { useAskAbout } from '@/hooks/use-ask-about';
 import { useDiaryDate } from '@/hooks/use-diary-date';
-import { useStudent } from '@/hooks/use-family';
 import { announce } from '@/src/services/announce';
-import { softShadow } from '@/src/theme/shadows';
-import { space } from '@/src/theme/spacing';
-import { themedStyles } from '@/src/theme/themed-styles';
 
 type Props = NativeStackScreenProps<DiaryStackParams, 'Diary'>;
 
 export function DiaryScreen({ navigation, route }: Props): ReactNode {
-  const styles = useStyles();
-  const student = useStudent();
+  const askAbout = useAskAbout();
   const { params } = route;
   const entryId = params?.entry;
 
@@ -36,58 +30,44 @@ export function DiaryScreen({ navigation, route }: Props): ReactNode {
     announce(day ? fullDate(day) : 'Back to today');
   };
   const { date, isHome, explanation } = useDiaryDate(params?.date, turnTo);
-  const diary = useDiaryAround(student, date);
+  // A page opened from a list lies over it, and leads back there.
+  const isOverList = navigation.getState().routes[0]?.key !== route.key;
 
   return (
     <Screen
       title="Diary"
-      eyebrow={classLabel((diary && classOn(diary, date)) ?? student)}
+      date={date}
+      hasBack={isOverList}
       actions={
-        <>
-          <IconButton icon="search" label="Search" onPress={() => navigation.navigate('Search')} />
-          <IconButton
-            icon="checkbox-outline"
-            label="Homework"
-            onPress={() => navigation.navigate('Homework')}
-          />
-        </>
+        !isOverList && (
+          <>
+            <HomeworkButton onPress={() => navigation.navigate('Homework')} />
+            <IconButton
+              icon="search"
+              label="Search"
+              onPress={() => navigation.navigate('Search')}
+            />
+          </>
+        )
       }
       controls={
         <>
           {explanation && <Note tone="info">{explanation}</Note>}
-          <DateBar date={date} onTurn={turnTo} />
+          <DateBar date={date} isHome={isHome} onTurn={turnTo} />
           <WeekStrip date={date} onPick={turnTo} marksWork />
         </>
       }
     >
-      <DayPager
-        date={date}
-        onTurn={turnTo}
-        renderDay={(day) => (
-          <DayPage date={day} entryId={day === date ? entryId : undefined} onTurn={turnTo} />
-        )}
-      />
-      {!isHome && (
-        <Button
-          kind="secondary"
-          small
-          icon="today-outline"
-          label="Today"
-          onPress={turnTo}
-          style={styles.today}
+      <AskAboutContext value={askAbout}>
+        <DayPager
+          date={date}
+          onTurn={turnTo}
+          renderDay={(day) => (
+            <DayPage date={day} entryId={day === date ? entryId : undefined} onTurn={turnTo} />
+          )}
         />
-      )}
+      </AskAboutContext>
       {entryId && <LinkedEntryCheck key={entryId} date={date} entryId={entryId} />}
     </Screen>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  today: {
-    position: 'absolute',
-    bottom: space.md,
-    right: space.md,
-    borderColor: colors.controlEdge,
-    ...softShadow(colors),
-  },
-}));

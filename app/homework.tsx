@@ -2,11 +2,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useEffect, type ReactNode } from 'react';
 
 import { HomeworkList } from '@/components/homework/HomeworkList';
+import { ToDoLabel } from '@/components/homework/ToDoLabel';
 import { Screen } from '@/components/layout/Screen';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { DiaryStackParams } from '@/hooks/routes';
 import { useFamily, useStudent } from '@/hooks/use-family';
-import { useHomeworkToDo } from '@/hooks/use-homework';
+import { useHomeworkLists } from '@/hooks/use-homework';
 import { chooseStudent, usePreferences } from '@/src/state/preferences';
 
 type Props = NativeStackScreenProps<DiaryStackParams, 'Homework'>;
@@ -17,13 +18,14 @@ export function HomeworkScreen({ navigation, route }: Props): ReactNode {
   const hasSiblings = students.length > 1;
   const isEveryone = hasSiblings && route.params?.who === 'everyone';
   const shown = isEveryone ? students : [student];
-  const toDo = useHomeworkToDo(shown);
+  const lists = useHomeworkLists(shown);
 
-  // Choosing a child in the switcher asks for that child's list.
+  // Choosing a child in the switcher asks for that child's list. Opening their page does not.
   useEffect(() => {
     if (!isEveryone) return;
     return usePreferences.subscribe((now, before) => {
-      if (now.activeStudentId !== before.activeStudentId) navigation.setParams({ who: undefined });
+      if (now.activeStudentId !== before.activeStudentId && navigation.isFocused())
+        navigation.setParams({ who: undefined });
     });
   }, [isEveryone, navigation]);
 
@@ -35,7 +37,7 @@ export function HomeworkScreen({ navigation, route }: Props): ReactNode {
   return (
     <Screen
       title="Homework"
-      eyebrow={toDo === undefined ? undefined : `${toDo} to do`}
+      eyebrow={<ToDoLabel whose={isEveryone ? 'Everyone' : student.shortName} lists={lists} />}
       hasBack
       controls={
         hasSiblings && (
@@ -51,7 +53,7 @@ export function HomeworkScreen({ navigation, route }: Props): ReactNode {
         )
       }
     >
-      <HomeworkList key={isEveryone ? '' : student.id} students={shown} />
+      <HomeworkList key={isEveryone ? '' : student.id} lists={lists} />
     </Screen>
   );
 }

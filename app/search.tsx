@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { EntryCard } from '@/components/diary/EntryCard';
 import { PartialYearNote } from '@/components/diary/PartialYearNote';
-import { SearchResult } from '@/components/diary/SearchResult';
 import { ListBody } from '@/components/layout/Body';
 import { KeyboardSpace } from '@/components/layout/KeyboardSpace';
 import { Screen } from '@/components/layout/Screen';
@@ -12,23 +12,23 @@ import { Pending } from '@/components/ui/Pending';
 import { Text } from '@/components/ui/Text';
 import { searchDiary, writtenSubjects } from '@/core/rules/search';
 import { counted } from '@/core/text/text';
-import { useDayDownload, useHasWholeYear, useYear } from '@/hooks/use-diary';
+import { useDayDownload, useDiary, useHasWholeYear } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
 import { setSearchText, useSearchText } from '@/src/state/search';
 
 export function SearchScreen(): ReactNode {
   const student = useStudent();
-  const year = useYear(student);
+  const diary = useDiary(student);
   const download = useDayDownload(student, useToday());
   const hasWholeYear = useHasWholeYear([student]);
   const query = useSearchText();
   const [chosenSubject, setChosenSubject] = useState<string>();
 
-  const subjects = writtenSubjects(year);
+  const subjects = diary ? writtenSubjects(diary) : [];
   // A sibling may not take the subject that was chosen.
   const subject = subjects.find((name) => name === chosenSubject);
-  const results = searchDiary(year, query, subject);
+  const results = diary ? searchDiary(diary, query, subject) : [];
   const isAsking = query.trim() !== '' || subject !== undefined;
 
   const empty = isAsking ? (
@@ -37,7 +37,7 @@ export function SearchScreen(): ReactNode {
     <EmptyState
       icon="search"
       title="Search the whole year"
-      message="Type a word from a topic or homework, or pick a subject."
+      message="Type words from a topic, homework, subject or teacher, or pick a subject."
     />
   );
   return (
@@ -48,9 +48,9 @@ export function SearchScreen(): ReactNode {
         controls={
           <>
             <Field
-              label="Search topics and homework"
+              label="Search the diary"
               hideLabel
-              placeholder="Topic or homework"
+              placeholder="Topic, subject or teacher"
               role="searchbox"
               inputMode="search"
               autoFocus
@@ -76,7 +76,9 @@ export function SearchScreen(): ReactNode {
           key={`${student.id} ${subject} ${query}`}
           data={results}
           keyOf={({ id }) => id}
-          renderRow={(item) => <SearchResult entry={item} query={query} />}
+          renderRow={(item) =>
+            diary ? <EntryCard schedule={diary.schedule} entry={item} query={query} /> : null
+          }
           header={
             results.length > 0 ? (
               <Text role="status" variant="small" color="muted">

@@ -2,9 +2,14 @@ export function* chunksOf<T>(items: readonly T[], size: number): Generator<T[]> 
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
+export type NonEmpty<T> = [T, ...T[]];
+
 /** `Map.groupBy`, which Node 20 lacks. */
-export function groupBy<T>(items: Iterable<T>, keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
+export function groupBy<T>(
+  items: Iterable<T>,
+  keyOf: (item: T) => string,
+): Map<string, NonEmpty<T>> {
+  const groups = new Map<string, NonEmpty<T>>();
   for (const item of items) {
     const key = keyOf(item);
     const group = groups.get(key);
@@ -46,5 +51,17 @@ export function oncePer<Key extends object, Result>(
   return (key) => {
     if (!results.has(key)) results.set(key, work(key));
     return results.get(key) as Result;
+  };
+}
+
+/** The same for each text that goes with such a value, as each date goes with a diary. */
+export function onceForEach<Key extends object, Result>(
+  work: (key: Key, text: string) => Result,
+): (key: Key, text: string) => Result {
+  const resultsOf = oncePer<Key, Map<string, Result>>(() => new Map());
+  return (key, text) => {
+    const results = resultsOf(key);
+    if (!results.has(text)) results.set(text, work(key, text));
+    return results.get(text) as Result;
   };
 }

@@ -11,6 +11,8 @@ export type DiaryStackParams = {
   Diary: Params<{ date?: SchoolDate; entry?: string }>;
   Homework: Params<{ who?: 'everyone' }>;
   Search: Params;
+  Test: LinkParams & { id: string };
+  Subjects: Params;
 };
 
 export type MoreStackParams = {
@@ -20,6 +22,7 @@ export type MoreStackParams = {
   Requests: Params;
   NewRequest: Params;
   Request: LinkParams & { id: string };
+  Subjects: Params;
   Settings: Params;
 };
 

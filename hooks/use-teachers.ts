@@ -1,5 +1,5 @@
 import type { Teacher } from '@/core/api/timetable';
-import { currentTeachers } from '@/core/schedule/timetable';
+import { currentTeachers } from '@/core/rules/teachers';
 import type { Scope } from '@/src/state/scope';
 
 import { useSchedule } from './use-diary';
@@ -10,6 +10,6 @@ import { useToday } from './use-school-time';
 export function useTeachers(scope: Scope): Loadable<Teacher[]> {
   const today = useToday();
   const { data: schedule, error, retry } = useSchedule(scope);
-  const data = schedule && currentTeachers(schedule, today).filter(({ active }) => active);
+  const data = schedule && currentTeachers(schedule, today);
   return { data, error, retry };
 }

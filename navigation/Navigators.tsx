@@ -14,6 +14,8 @@ import { RequestRemarkScreen } from '@/app/request-remark';
 import { RequestsScreen } from '@/app/requests';
 import { SearchScreen } from '@/app/search';
 import { SettingsScreen } from '@/app/settings';
+import { SubjectsScreen } from '@/app/subjects';
+import { TestTopicsScreen } from '@/app/test-topics';
 import { TimetableScreen } from '@/app/timetable';
 import { TabBar } from '@/components/layout/TabBar';
 import type { DiaryStackParams, MoreStackParams, TabParams } from '@/hooks/routes';
@@ -41,6 +43,9 @@ function DiaryTab(): ReactNode {
       <DiaryStack.Screen name="Diary" component={DiaryScreen} />
       <DiaryStack.Screen name="Homework" component={HomeworkScreen} />
       <DiaryStack.Screen name="Search" component={SearchScreen} />
+      <DiaryStack.Screen name="Test" component={TestTopicsScreen} />
+      {/* Here too, so that Back returns to the page that offered it. */}
+      <DiaryStack.Screen name="Subjects" component={SubjectsScreen} />
     </DiaryStack.Navigator>
   );
 }
@@ -56,6 +61,7 @@ function MoreTab(): ReactNode {
       <MoreStack.Screen name="Remark" component={RemarkScreen} />
       <MoreStack.Screen name="NewRequest" component={RequestRemarkScreen} />
       <MoreStack.Screen name="Request" component={RequestScreen} />
+      <MoreStack.Screen name="Subjects" component={SubjectsScreen} />
       <MoreStack.Screen name="Settings" component={SettingsScreen} />
     </MoreStack.Navigator>
   );

@@ -18,7 +18,13 @@ export const linking: LinkingOptions<TabParams> = {
       Dashboard: '',
       DiaryTab: {
         initialRouteName: 'Diary',
-        screens: { Diary: 'diary/:date?', Homework: 'homework', Search: 'search' },
+        screens: {
+          Diary: 'diary/:date?',
+          Homework: 'homework',
+          Search: 'search',
+          Test: 'tests/:id',
+          Subjects: 'subjects',
+        },
       },
       Timetable: 'timetable',
       Attendance: 'attendance',
@@ -31,6 +37,7 @@ export const linking: LinkingOptions<TabParams> = {
           Requests: 'more/requests',
           NewRequest: 'more/requests/new',
           Request: 'more/requests/:id',
+          Subjects: 'more/subjects',
           Settings: 'more/settings',
         },
       },

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
+import { comingDay } from '@/core/rules/date-labels';
 import { useDayDownload, useHasWholeYear } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
-import { useHomeworkCount } from '@/hooks/use-homework';
+import { useCountLeft, useHomeworkList } from '@/hooks/use-homework';
 import { useOpen } from '@/hooks/use-open';
 import { useToday } from '@/hooks/use-school-time';
 
@@ -12,18 +13,17 @@ import { Tile } from './Tile';
 export function HomeworkTile(): ReactNode {
   const open = useOpen();
   const student = useStudent();
-  const count = useHomeworkCount(student);
+  const today = useToday();
+  const list = useHomeworkList(student);
+  const left = useCountLeft(student, list?.pending);
+  const leftSoon = useCountLeft(student, list?.coming?.work);
   const hasWholeYear = useHasWholeYear([student]);
-  useDayDownload(student, useToday());
+  useDayDownload(student, today);
 
-  const soon = count?.soon && `${count.soon.count || 'None'} by ${count.soon.day}`;
-  const gap = count ? 'Some not downloaded yet' : 'Not downloaded yet';
+  const soon = list?.coming && `${leftSoon || 'None'} by ${comingDay(list.coming.date, today)}`;
+  const gap = list ? 'Some not downloaded yet' : 'Not downloaded yet';
   return (
-    <Tile
-      label="Homework due"
-      figure={count && String(count.toDo)}
-      onPress={() => open.diary('Homework')}
-    >
+    <Tile label="Homework due" figure={list && String(left)} onPress={() => open.diary('Homework')}>
       <Text variant="captionStrong" color="accent">
         {hasWholeYear ? soon : gap}
       </Text>

@@ -37,5 +37,5 @@ export function Tile({ label, figure, color, onPress, children }: Props): ReactN
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  tile: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  tile: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
 });

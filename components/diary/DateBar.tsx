@@ -1,74 +1,89 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SchoolDate } from '@/core/api/common';
-import { distanceLabel, fullDate, longDate } from '@/core/rules/date-labels';
-import { diaryPage, progressLabel } from '@/core/rules/diary';
+import { distanceLabel, fullDate, longDate, mediumDate } from '@/core/rules/date-labels';
+import { progressLabel, weekLabelOn } from '@/core/rules/day-labels';
+import { diaryPage } from '@/core/rules/page';
 import { addDays } from '@/core/schedule/calendar';
 import { joined } from '@/core/text/text';
-import { useDiaryAround } from '@/hooks/use-diary';
+import { useDiary } from '@/hooks/use-diary';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
 import { row, space } from '@/src/theme/spacing';
 
 import { DatePicker } from './DatePicker';
 
-type Props = { date: SchoolDate; onTurn: (date: SchoolDate) => void };
+/** The letters of a date that fit beside the Today button. */
+const BESIDE_TODAY = 19;
 
-export function DateBar({ date, onTurn }: Props): ReactNode {
+type Props = { date: SchoolDate; isHome: boolean; onTurn: (date?: SchoolDate) => void };
+
+export function DateBar({ date, isHome, onTurn }: Props): ReactNode {
   const { school } = useFamily();
   const today = useToday();
-  const diary = useDiaryAround(useStudent(), date);
+  const diary = useDiary(useStudent());
   const [isPicking, setIsPicking] = useState(false);
-  const summary = joined([
+
+  const title = longDate(date);
+  const facts = [
     distanceLabel(date, today),
+    diary && weekLabelOn(diary.schedule, date),
     diary && progressLabel(diaryPage(diary, date), today),
-  ]);
+  ].filter(Boolean);
 
   return (
-    <View style={styles.bar}>
-      <IconButton
-        icon="chevron-back"
-        label="Previous day"
-        disabled={date <= school.academicYearStart}
-        onPress={() => onTurn(addDays(date, -1))}
-      />
+    <Row style={styles.bar}>
       <Touchable
         aria-label="Pick a date"
-        accessibilityHint={`${fullDate(date)}. ${summary}`}
+        accessibilityHint={`${fullDate(date)}. ${joined(facts)}`}
         onPress={() => setIsPicking(true)}
         style={styles.date}
       >
         <View style={styles.title}>
-          <Text variant="heading" centered style={styles.day}>
-            {longDate(date)}
+          <Text variant="dateline" shrink>
+            {isHome || title.length <= BESIDE_TODAY ? title : mediumDate(date)}
           </Text>
-          <Icon name="calendar-outline" size={16} color="accent" />
+          <Icon name="chevron-down" size={16} color="accent" />
         </View>
-        <Text variant="smallPinned" color="muted" centered>
-          {summary}
+        <Text variant="smallPinned" color="muted">
+          {joined(isHome ? facts : facts.slice(-2))}
         </Text>
       </Touchable>
-      <IconButton
-        icon="chevron-forward"
-        label="Next day"
-        disabled={date >= school.academicYearEnd}
-        onPress={() => onTurn(addDays(date, 1))}
-      />
+      <View style={styles.buttons}>
+        {!isHome && (
+          <Button kind="secondary" small label="Today" onPress={onTurn} style={styles.today} />
+        )}
+        <IconButton
+          icon="chevron-back"
+          label="Previous day"
+          disabled={date <= school.academicYearStart}
+          onPress={() => onTurn(addDays(date, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next day"
+          disabled={date >= school.academicYearEnd}
+          onPress={() => onTurn(addDays(date, 1))}
+        />
+      </View>
       {isPicking && (
         <DatePicker date={date} year={school} onPick={onTurn} onClose={() => setIsPicking(false)} />
       )}
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { ...row, gap: space.xs },
-  date: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  title: { ...row, gap: space.xs, maxWidth: '100%' },
-  day: { flexShrink: 1 },
+  bar: { columnGap: space.xs, justifyContent: 'flex-end' },
+  date: { flexGrow: 1, flexBasis: 125, justifyContent: 'center' },
+  title: { ...row, gap: space.xs },
+  buttons: { ...row, gap: 6 },
+  today: { paddingHorizontal: 10 },
 });

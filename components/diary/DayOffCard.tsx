@@ -7,22 +7,30 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { SchoolDate } from '@/core/api/common';
 import { shortDate } from '@/core/rules/date-labels';
-import { holidayOn, nextSchoolDay, type Schedule } from '@/core/schedule/timetable';
+import { dayOff } from '@/core/rules/day-labels';
+import type { StudentSchedule } from '@/core/schedule/courses';
+import { nextSchoolDay } from '@/core/schedule/lessons';
 import { space } from '@/src/theme/spacing';
 
-type Props = { schedule: Schedule; date: SchoolDate; onTurn: (date: SchoolDate) => void };
+const KINDS = {
+  holiday: { icon: 'sunny-outline', label: 'Holiday' },
+  closed: { icon: 'cafe-outline', label: 'Day off' },
+  unknown: { icon: 'calendar-outline', label: 'Waiting for the school' },
+} as const;
+
+type Props = { schedule: StudentSchedule; date: SchoolDate; onTurn: (date: SchoolDate) => void };
 
 export function DayOffCard({ schedule, date, onTurn }: Props): ReactNode {
-  const holiday = holidayOn(schedule, date);
+  const { kind, title } = dayOff(schedule, date);
   const next = nextSchoolDay(schedule, date);
   return (
     <Card look="lead" style={styles.card}>
-      <Icon name={holiday ? 'sunny-outline' : 'cafe-outline'} size={36} color="leadAccent" />
+      <Icon name={KINDS[kind].icon} size={36} color="leadAccent" />
       <Text variant="label" color="leadAccent">
-        {holiday ? 'Holiday' : 'Day off'}
+        {KINDS[kind].label}
       </Text>
       <Text variant="title" color="onLead" role="heading" aria-level={2} centered>
-        {holiday || 'No school'}
+        {title}
       </Text>
       {next && (
         <Button

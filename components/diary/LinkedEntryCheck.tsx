@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { SchoolDate } from '@/core/api/common';
 import { monthOf } from '@/core/schedule/calendar';
-import { useYear } from '@/hooks/use-diary';
+import { useDiary } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useMissingItem } from '@/hooks/use-missing-item';
 import { showToast } from '@/src/state/toasts';
@@ -18,7 +18,7 @@ type Props = { date: SchoolDate; entryId: string };
 export function LinkedEntryCheck({ date, entryId }: Props): ReactNode {
   const student = useStudent();
   const [linkedFor] = useState(student.id);
-  const entries = useYear(student).months.get(monthOf(date));
+  const entries = useDiary(student)?.months.get(monthOf(date));
   const isThere = entries?.some((entry) => entry.id === entryId && entry.date === date);
   return !isThere && student.id === linkedFor ? <Missing /> : null;
 }

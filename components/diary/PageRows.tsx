@@ -1,31 +1,34 @@
 import type { ReactNode } from 'react';
 
-import { unwrittenLabel, type DiaryPage } from '@/core/rules/diary';
-import { bellStates, type Schedule } from '@/core/schedule/timetable';
-import { useNow } from '@/hooks/use-school-time';
+import { Text } from '@/components/ui/Text';
+import { breakLabel } from '@/core/rules/lesson-labels';
+import type { DiaryPage } from '@/core/rules/page';
+import type { PageLesson } from '@/core/rules/page-lesson';
 
 import { LessonView } from './LessonView';
 import { PaperRow } from './Paper';
 import { PeriodRow } from './PeriodRow';
 
-type Props = { schedule: Schedule; page: DiaryPage };
+type Props = { page: DiaryPage; other: PageLesson[] };
 
-export function PageRows({ schedule, page }: Props): ReactNode {
-  const bells = bellStates(schedule, page.date, useNow());
+export function PageRows({ page, other }: Props): ReactNode {
   return (
     <>
-      {page.periods.map((period) => (
-        <PeriodRow
-          key={period.period}
-          period={period}
-          bell={bells[period.period]}
-          unwrittenLabel={unwrittenLabel(page)}
-        />
-      ))}
-      {page.other.length > 0 && (
+      {page.rows.map((row) =>
+        row.kind === 'period' ? (
+          <PeriodRow key={row.key} page={page} period={row} />
+        ) : (
+          <PaperRow key={row.key} row={row}>
+            <Text variant="small" color="muted">
+              {breakLabel(row)}
+            </Text>
+          </PaperRow>
+        ),
+      )}
+      {other.length > 0 && (
         <PaperRow>
-          {page.other.map((lesson) => (
-            <LessonView key={lesson.entries[0]?.id} lesson={lesson} />
+          {other.map((item) => (
+            <LessonView key={item.key} item={item} />
           ))}
         </PaperRow>
       )}

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { Period } from '@/core/schedule/timetable';
+import { periodLabel, spokenPeriod } from '@/core/rules/lesson-labels';
+import type { DayRow } from '@/core/schedule/periods';
 import { softShadow } from '@/src/theme/shadows';
-import { radius, row, space } from '@/src/theme/spacing';
+import { radius, space } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/themed-styles';
 
-const MARGIN_WIDTH = 52;
+const MARGIN_WIDTH = 54;
 const LARGE_TEXT = 1.4;
 
 type Props = { children: ReactNode };
@@ -24,37 +25,59 @@ export function Paper({ children }: Props): ReactNode {
   );
 }
 
-type RowProps = Props & { period?: Period };
+type MarginProps = { row: DayRow<unknown> | undefined; isStacked: boolean };
+
+function Margin({ row, isStacked }: MarginProps): ReactNode {
+  if (!row)
+    return (
+      <Text variant="captionStrong" color="accent">
+        Other
+      </Text>
+    );
+  if (row.kind === 'break')
+    return (
+      <Text variant="caption" color="muted">
+        {row.startTime}
+      </Text>
+    );
+  const label = periodLabel(row);
+  return (
+    <>
+      <Text variant={label.length > 4 ? 'compact' : 'pinnedStrong'} color="accent">
+        {label}
+      </Text>
+      <Text variant="caption" color="muted" centered>
+        {row.startTime + (isStacked ? '–' : '\n') + row.endTime}
+      </Text>
+    </>
+  );
+}
+
+type RowProps = Props & { row?: DayRow<unknown> };
 
 /** A ruled row with the period in its double margin. With large text the margin goes on top. */
-export function PaperRow({ period, children }: RowProps): ReactNode {
+export function PaperRow({ row, children }: RowProps): ReactNode {
   const styles = useStyles();
   const textScale = useTextScale();
   const isStacked = textScale > LARGE_TEXT;
+  const thin = row?.kind === 'break' && styles.thin;
   return (
     <View
       role="group"
-      aria-label={period ? `Period ${period.period}` : 'Other'}
+      aria-label={row?.kind === 'period' ? spokenPeriod(row) : (row?.title ?? 'Other')}
       style={[styles.row, !isStacked && styles.beside]}
     >
       <View
         style={
           isStacked
             ? styles.topMargin
-            : [styles.margin, { width: MARGIN_WIDTH * Math.max(textScale, 1) }]
+            : [styles.margin, { width: MARGIN_WIDTH * Math.max(textScale, 1) }, thin]
         }
-        aria-hidden={period !== undefined}
+        aria-hidden={row?.kind === 'period'}
       >
-        <Text variant={period ? 'compactFigure' : 'captionStrong'} color="accent">
-          {period ? `P${period.period}` : 'Other'}
-        </Text>
-        {period && (
-          <Text variant="caption" color="muted" centered>
-            {period.startTime + (isStacked ? '–' : '\n') + period.endTime}
-          </Text>
-        )}
+        <Margin row={row} isStacked={isStacked} />
       </View>
-      <View style={[styles.writing, !isStacked && styles.besideMargin]}>{children}</View>
+      <View style={[styles.writing, !isStacked && styles.besideMargin, thin]}>{children}</View>
     </View>
   );
 }
@@ -80,17 +103,19 @@ const useStyles = themedStyles((colors) => ({
   margin: {
     alignItems: 'center',
     gap: 1,
-    paddingVertical: space.md,
+    paddingVertical: 10,
     borderRightWidth: 1,
     borderColor: colors.cardEdge,
   },
   topMargin: {
-    ...row,
+    flexDirection: 'row',
+    alignItems: 'center',
     flexWrap: 'wrap',
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingTop: space.md,
   },
-  writing: { gap: space.md, paddingHorizontal: space.md, paddingVertical: 11 },
+  writing: { gap: space.sm, paddingHorizontal: 10, paddingVertical: 9 },
+  thin: { justifyContent: 'center', paddingVertical: 3 },
   besideMargin: { flex: 1, marginLeft: 2, borderLeftWidth: 1, borderColor: colors.cardEdge },
 }));

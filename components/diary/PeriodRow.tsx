@@ -1,55 +1,32 @@
-import { use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { Text } from '@/components/ui/Text';
-import type { Slot } from '@/core/api/timetable';
-import type { PagePeriod } from '@/core/rules/diary';
-import { canFold, subjectLine, subjectsOf, type BellState } from '@/core/schedule/timetable';
+import { blankLabel } from '@/core/rules/day-labels';
+import { needsChoice, type DiaryPage } from '@/core/rules/page';
+import type { PageLesson } from '@/core/rules/page-lesson';
+import type { Period } from '@/core/schedule/periods';
+import { useBell } from '@/hooks/use-bell';
 
-import { EntryTargetContext } from './entry-target';
-import { LessonHeading } from './LessonHeading';
 import { LessonView } from './LessonView';
-import { FoldedSubjects, NotMyLesson } from './NotMyLesson';
+import { PageLink } from './PageLink';
 import { PaperRow } from './Paper';
 
-type Props = { period: PagePeriod; bell: BellState | undefined; unwrittenLabel: string };
+type Props = { page: DiaryPage; period: Period<PageLesson> };
 
-export function PeriodRow({ period, bell, unwrittenLabel }: Props): ReactNode {
-  const { written, unwritten, folded, foldedLessons } = period;
-  const target = use(EntryTargetContext);
-  // A search result still shows when its subject is folded away.
-  const sought = foldedLessons.find(({ entries }) => entries.some(({ id }) => id === target?.id));
-  // Ten teachers on lunch duty are parallel too, but there is nothing to choose between.
-  const hasChoice = subjectsOf([...period.taken, ...folded]).length > 1;
-  const foldable = (slots: Slot[]): string[] =>
-    subjectsOf(slots.filter((slot) => canFold(slot, period)));
-
+export function PeriodRow({ page, period }: Props): ReactNode {
+  const { bell, on } = useBell(page, period);
   return (
-    <PaperRow period={period}>
-      {written.map((lesson, index) => (
+    <PaperRow row={period}>
+      {period.lessons.map((item) => (
         <LessonView
-          key={lesson.slot?.id}
-          lesson={lesson}
-          period={period}
-          bell={index === 0 ? bell : undefined}
-        >
-          {period.isParallel && lesson.slot && <NotMyLesson subjects={foldable([lesson.slot])} />}
-        </LessonView>
+          key={item.key}
+          item={item}
+          bell={item === on ? bell : undefined}
+          blank={blankLabel(page, period, item)}
+        />
       ))}
-      {unwritten.length > 0 && (
-        <View>
-          <LessonHeading
-            period={period}
-            subject={subjectLine(unwritten)}
-            teacher={period.unwrittenTeacher}
-            bell={written.length === 0 ? bell : undefined}
-          />
-          <Text color="muted">{unwrittenLabel}</Text>
-          {hasChoice && <NotMyLesson subjects={foldable(unwritten)} />}
-        </View>
+      {needsChoice(page, period) && (
+        <PageLink label="Choose in My subjects" onPress={(open) => open.diary('Subjects')} />
       )}
-      {sought && <LessonView lesson={sought} period={period} />}
-      {folded.length > 0 && <FoldedSubjects subjects={subjectsOf(folded)} />}
     </PaperRow>
   );
 }

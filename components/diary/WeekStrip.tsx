@@ -1,35 +1,41 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Count } from '@/components/ui/Count';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { SchoolDate } from '@/core/api/common';
 import { dayOfMonth, longDate, shortWeekday } from '@/core/rules/date-labels';
-import { homeworkDueOn } from '@/core/rules/homework';
+import { homeworkDueOn, type Homework } from '@/core/rules/homework';
+import { firstOpenDay } from '@/core/rules/homework-list';
 import { isInYear, weekOf } from '@/core/schedule/calendar';
-import { isSchoolDay } from '@/core/schedule/timetable';
+import { isSchoolDay } from '@/core/schedule/lessons';
 import { joined } from '@/core/text/text';
 import { useDiary } from '@/hooks/use-diary';
 import { useFamily, useStudent } from '@/hooks/use-family';
-import { useToday } from '@/hooks/use-school-time';
-import { radius } from '@/src/theme/spacing';
+import { useCountLeft } from '@/hooks/use-homework';
+import { useNow, useToday } from '@/hooks/use-school-time';
 import { themedStyles } from '@/src/theme/themed-styles';
 
 type DayProps = {
   date: SchoolDate;
   isOpen: boolean;
   isOff: boolean;
-  hasWorkDue: boolean;
+  due: Homework[] | undefined;
   onPick: (date: SchoolDate) => void;
 };
 
-function DayChip({ date, isOpen, isOff, hasWorkDue, onPick }: DayProps): ReactNode {
+function DayChip({ date, isOpen, isOff, due, onPick }: DayProps): ReactNode {
   const styles = useStyles();
   const { school } = useFamily();
   const isToday = date === useToday();
+  const left = useCountLeft(useStudent(), due);
   return (
     <Touchable
-      aria-label={joined([longDate(date), isOff && 'day off', hasWorkDue && 'homework due'], ', ')}
+      aria-label={joined(
+        [longDate(date), isOff && 'day off', Boolean(left) && `${left} to do`],
+        ', ',
+      )}
       aria-current={isOpen && 'date'}
       accessibilityState={{ selected: isOpen }}
       disabled={!isInYear(date, school)}
@@ -50,8 +56,8 @@ function DayChip({ date, isOpen, isOff, hasWorkDue, onPick }: DayProps): ReactNo
         <Text variant="compactFigure" color={isOpen ? 'onSelected' : isOff ? 'muted' : 'text'}>
           {dayOfMonth(date)}
         </Text>
-        <View style={[styles.dot, hasWorkDue && (isOpen ? styles.dueWhenOpen : styles.due)]} />
       </View>
+      <Count count={left} style={styles.count} />
     </Touchable>
   );
 }
@@ -61,9 +67,9 @@ type Props = { date: SchoolDate; onPick: (date: SchoolDate) => void; marksWork?:
 export function WeekStrip({ date, onPick, marksWork }: Props): ReactNode {
   const styles = useStyles();
   const diary = useDiary(useStudent());
-  const today = useToday();
+  const now = useNow();
   const week = weekOf(date);
-  const due = diary && marksWork ? homeworkDueOn(diary, week, today) : [];
+  const firstCounted = diary && marksWork ? firstOpenDay(diary, now) : undefined;
   return (
     <View role="group" aria-label="Week" style={styles.strip}>
       {week.map((day, weekday) => (
@@ -71,8 +77,8 @@ export function WeekStrip({ date, onPick, marksWork }: Props): ReactNode {
           key={weekday}
           date={day}
           isOpen={day === date}
-          isOff={diary !== undefined && !isSchoolDay(diary, day)}
-          hasWorkDue={due.some(({ homeworkDue }) => homeworkDue === day)}
+          isOff={diary !== undefined && !isSchoolDay(diary.schedule, day)}
+          due={diary && firstCounted && day >= firstCounted ? homeworkDueOn(diary, day) : undefined}
           onPick={onPick}
         />
       ))}
@@ -86,16 +92,13 @@ const useStyles = themedStyles((colors) => ({
   target: { flex: 1, paddingHorizontal: 2 },
   chip: {
     alignItems: 'center',
-    paddingTop: 6,
-    paddingBottom: 5,
-    borderRadius: radius.control,
+    paddingVertical: 5,
+    borderRadius: 14,
     borderWidth: 1,
     borderColor: colors.ground,
   },
   schoolDay: { borderColor: colors.cardEdge, backgroundColor: colors.surface },
   today: { borderColor: colors.controlEdge, backgroundColor: colors.note },
   open: { borderColor: colors.selected, backgroundColor: colors.selected },
-  dot: { width: 6, height: 6, marginTop: 1, borderRadius: 3 },
-  due: { backgroundColor: colors.accent },
-  dueWhenOpen: { backgroundColor: colors.onSelected },
+  count: { position: 'absolute', top: -7, right: -3 },
 }));

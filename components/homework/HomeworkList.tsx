@@ -1,68 +1,54 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PartialYearNote } from '@/components/diary/PartialYearNote';
 import { ListBody } from '@/components/layout/Body';
-import { Card } from '@/components/ui/Card';
-import { Disclosure } from '@/components/ui/Disclosure';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Label } from '@/components/ui/Label';
 import { Pending } from '@/components/ui/Pending';
-import { Text } from '@/components/ui/Text';
-import { groupHomework } from '@/core/rules/homework';
+import { compareText, groupBy } from '@/core/collections';
+import { dayHeading } from '@/core/rules/date-labels';
+import { comingTests } from '@/core/rules/school-tests';
+import type { SchoolTime } from '@/core/schedule/clock';
 import { useDayDownload, useHasWholeYear } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
-import { useListedHomework, type ChildsHomework } from '@/hooks/use-homework';
-import { useToday } from '@/hooks/use-school-time';
-import type { LinkedStudent } from '@/src/state/family';
+import type { ChildsList } from '@/hooks/use-homework';
+import { useHomeworkGroups } from '@/hooks/use-homework-groups';
+import { useNow } from '@/hooks/use-school-time';
 
-import { HomeworkRows } from './HomeworkRows';
+import { ListSection, type Section } from './ListSection';
 
-const EARLIER = 'Earlier';
+const NO_DAY = 'No next day to show';
 
-type GroupProps = { title: string; items: ChildsHomework[]; namesChild: boolean };
-
-function Group({ title, items, namesChild }: GroupProps): ReactNode {
-  const rows = <HomeworkRows items={items} namesChild={namesChild} showsDue={title === EARLIER} />;
-  if (title !== EARLIER) {
-    return (
-      <Card role="group" aria-label={title} style={styles.group}>
-        <Label>{title}</Label>
-        {rows}
-      </Card>
-    );
-  }
-  return (
-    <Card role="group" aria-label={title} style={styles.folded}>
-      <Disclosure
-        summary={
-          <>
-            <Label role={undefined} aria-level={undefined} fill>
-              {title}
-            </Label>
-            <Text variant="small" color="muted">
-              {items.length}
-            </Text>
-          </>
-        }
-      >
-        {rows}
-      </Disclosure>
-    </Card>
-  );
+/** The children under the day that each goes to school next. Any with none come last. */
+function childSections(lists: ChildsList[], now: SchoolTime): Section[] {
+  return [...groupBy(lists, ({ list }) => list?.coming?.date ?? NO_DAY)]
+    .sort(([a], [b]) => compareText(a, b))
+    .map(([day, children]) => ({
+      kind: 'children',
+      title: day === NO_DAY ? day : dayHeading(day, now.date),
+      students: children.map(({ student }) => student),
+    }));
 }
 
-type Props = { students: LinkedStudent[] };
+function testSections(lists: ChildsList[], now: SchoolTime): Section[] {
+  const tests = lists
+    .flatMap(({ student, diary }) =>
+      diary ? comingTests(diary, now).map((test) => ({ ...test, student })) : [],
+    )
+    .sort((a, b) => compareText(a.entry.date, b.entry.date));
+  return tests.length > 0 ? [{ kind: 'tests', title: 'Coming tests', tests }] : [];
+}
 
-export function HomeworkList({ students }: Props): ReactNode {
-  const today = useToday();
-  const download = useDayDownload(useStudent(), today);
-  const hasWholeYear = useHasWholeYear(students);
-  const { current, earlier } = groupHomework(useListedHomework(students), today);
-  const groups = earlier.length > 0 ? [...current, { title: EARLIER, items: earlier }] : current;
-  if (!download.data && groups.length === 0) return <Pending what="the homework" {...download} />;
+type Props = { lists: ChildsList[] };
 
-  const nothingDue = current.length === 0 && (
+export function HomeworkList({ lists }: Props): ReactNode {
+  const now = useNow();
+  const download = useDayDownload(useStudent(), now.date);
+  const hasWholeYear = useHasWholeYear(lists.map(({ student }) => student));
+  const isEveryone = lists.length > 1;
+  const groups = useHomeworkGroups(lists, isEveryone);
+  if (lists.every(({ list }) => !list)) return <Pending what="the homework" {...download} />;
+
+  const nothingDue = !isEveryone && groups.every(({ kind }) => kind !== 'pending') && (
     <EmptyState
       icon="checkmark-done"
       title="No homework due"
@@ -71,16 +57,15 @@ export function HomeworkList({ students }: Props): ReactNode {
   );
   return (
     <ListBody
-      data={groups}
-      keyOf={({ title }) => title}
-      renderRow={(item) => <Group {...item} namesChild={students.length > 1} />}
+      data={[
+        ...(isEveryone ? childSections(lists, now) : []),
+        ...testSections(lists, now),
+        ...groups,
+      ]}
+      keyOf={({ kind, title }) => kind + title}
+      renderRow={(section) => <ListSection section={section} namesChild={isEveryone} />}
       header={hasWholeYear ? nothingDue || null : <PartialYearNote />}
-      firstRows={2}
+      firstRows={isEveryone ? 1 : 2}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  group: { paddingBottom: 6 },
-  folded: { paddingVertical: 2 },
-});

@@ -3,41 +3,39 @@ import { View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { SchoolText } from '@/components/ui/SchoolText';
-import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { dueLabel, homeworkName, type Homework } from '@/core/rules/homework';
+import type { Homework } from '@/core/rules/homework';
+import { dueLabel, setLabel } from '@/core/rules/homework-labels';
 import { useStudent } from '@/hooks/use-family';
 import { useTickState } from '@/hooks/use-homework';
 import { useToday } from '@/hooks/use-school-time';
 import { space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
+import { HomeworkTags } from './HomeworkTags';
 import { TickBox } from './TickBox';
 
-type Props = { homework: Homework };
+type Props = { homework: Homework; isDueHere: boolean };
 
-/** Homework under the lesson that set it. */
-export function HomeworkNote({ homework }: Props): ReactNode {
+/** Homework on the page: tinted under the lesson that sets it, and outlined under the one it is for. */
+export function HomeworkNote({ homework, isDueHere }: Props): ReactNode {
   const styles = useStyles();
   const student = useStudent();
   const today = useToday();
   const state = useTickState(student, homework);
   const isDone = state === 'done';
   return (
-    <View style={styles.note}>
-      <TickBox
-        student={student}
-        homework={homework}
-        label={homeworkName(homework)}
-        isDone={isDone}
-      />
+    <View style={[styles.note, isDueHere ? styles.due : styles.set]}>
+      <TickBox student={student} homework={homework} isDone={isDone} />
       <View style={styles.words}>
-        <SchoolText text={homework.homework} color={isDone ? 'muted' : 'text'} struck={isDone} />
+        <SchoolText text={homework.text} color={isDone ? 'muted' : 'text'} struck={isDone} />
         <Row>
           <Text variant="captionStrong" color="accent">
-            {`Homework • ${dueLabel(homework, today)}`}
+            {isDueHere
+              ? `Due in this lesson • ${setLabel(homework, today)}`
+              : `Homework • ${dueLabel(homework, today)}`}
           </Text>
-          {state === 'updated' && <Tag tone="info" label="Updated" />}
+          <HomeworkTags student={student} homework={homework} state={state} />
         </Row>
       </View>
     </View>
@@ -47,11 +45,13 @@ export function HomeworkNote({ homework }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   note: {
     flexDirection: 'row',
-    marginTop: space.xs,
-    paddingVertical: space.xs,
-    paddingRight: space.sm,
+    marginTop: 3,
+    paddingLeft: 9,
+    paddingRight: 6,
     borderRadius: space.md,
-    backgroundColor: colors.note,
+    borderWidth: 1,
   },
-  words: { flex: 1, justifyContent: 'center', paddingVertical: 3 },
+  set: { borderColor: colors.note, backgroundColor: colors.note },
+  due: { borderStyle: 'dashed', borderColor: colors.controlEdge },
+  words: { flex: 1, paddingVertical: 6 },
 }));

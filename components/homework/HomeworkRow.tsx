@@ -2,74 +2,75 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/students/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { SubjectName } from '@/components/subjects/SubjectName';
 import { Row } from '@/components/ui/Row';
-import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { relativeDay } from '@/core/rules/date-labels';
-import { subjectOf } from '@/core/rules/diary';
-import { dueLabel, homeworkName } from '@/core/rules/homework';
+import type { SchoolDate } from '@/core/api/common';
+import { dueLabel, setLabel } from '@/core/rules/homework-labels';
 import { joined } from '@/core/text/text';
 import { useTickState, type ChildsHomework } from '@/hooks/use-homework';
-import { useOpen } from '@/hooks/use-open';
+import { useOpenEntry } from '@/hooks/use-open-entry';
 import { useToday } from '@/hooks/use-school-time';
-import { row, space } from '@/src/theme/spacing';
+import { space } from '@/src/theme/spacing';
 
+import { HomeworkTags } from './HomeworkTags';
 import { TickBox } from './TickBox';
 
-type Props = ChildsHomework & { namesChild?: boolean; showsDue?: boolean };
+export type RowSetting = {
+  /** Among siblings' work the row shows whose it is. On a child's own card, only its checkbox says so. */
+  child?: 'shown' | 'spoken';
+  /** The due date that the heading above has given already. */
+  under?: SchoolDate | null;
+};
+
+type Props = ChildsHomework & RowSetting;
 
 /** Homework away from its lesson. It opens the page where it was set. */
-export function HomeworkRow({ student, homework, namesChild, showsDue }: Props): ReactNode {
-  const open = useOpen();
+export function HomeworkRow({ student, homework, child, under }: Props): ReactNode {
+  const openEntry = useOpenEntry();
   const today = useToday();
   const state = useTickState(student, homework);
   const isDone = state === 'done';
-  const child = namesChild && student.shortName;
+  const facts = joined([
+    child === 'shown' && student.shortName,
+    child !== 'spoken' && setLabel(homework, today),
+    homework.due !== under && dueLabel(homework, today),
+  ]);
 
   return (
     <View style={styles.row}>
       <TickBox
         student={student}
         homework={homework}
-        label={joined([child, homeworkName(homework)], ', ')}
         isDone={isDone}
+        namesChild={child !== undefined}
       />
-      <Touchable
-        onPress={() =>
-          open.diary('Diary', { date: homework.date, entry: homework.id, student: student.id })
-        }
-        style={styles.link}
-      >
+      <Touchable onPress={() => openEntry(homework.entries[0], student.id)} style={styles.link}>
         <View style={styles.words}>
-          <Row>
-            <Text variant="strong">{subjectOf(homework)}</Text>
-            {state === 'updated' && <Tag tone="info" label="Updated" />}
+          <Row spread>
+            <SubjectName name={homework.subject} hue={homework.hue} />
+            <Row>
+              <HomeworkTags student={student} homework={homework} state={state} />
+            </Row>
           </Row>
-          <Text numberOfLines={4} color={isDone ? 'muted' : 'secondary'} struck={isDone}>
-            {homework.homework}
+          <Text numberOfLines={4} color={isDone ? 'muted' : 'text'} struck={isDone}>
+            {homework.text}
           </Text>
-          <Text variant="small" color="muted">
-            {joined([
-              child,
-              `set ${relativeDay(homework.date, today)}`,
-              showsDue && dueLabel(homework, today),
-            ])}
-          </Text>
+          {facts !== '' && (
+            <Text variant="small" color="muted">
+              {facts}
+            </Text>
+          )}
         </View>
-        {namesChild ? (
-          <Avatar student={student} size={28} />
-        ) : (
-          <Icon name="chevron-forward" size={16} color="muted" />
-        )}
+        {child === 'shown' && <Avatar student={student} size={28} />}
       </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginLeft: -10, paddingVertical: 6 },
-  link: { ...row, flex: 1, gap: space.sm },
+  row: { flexDirection: 'row' },
+  link: { flex: 1, flexDirection: 'row', gap: space.sm, paddingTop: 11, paddingBottom: space.sm },
   words: { flex: 1 },
 });

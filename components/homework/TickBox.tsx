@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Homework } from '@/core/rules/homework';
+import { homeworkName } from '@/core/rules/homework-labels';
+import { joined } from '@/core/text/text';
+import type { ChildsHomework } from '@/hooks/use-homework';
 import { lightTap } from '@/src/services/haptics';
 import { toggleTick } from '@/src/state/marks';
-import type { Scope } from '@/src/state/scope';
-import { themedStyles } from '@/src/theme/themed-styles';
 
-type Props = { student: Scope; homework: Homework; label: string; isDone: boolean };
+type Props = ChildsHomework & { isDone: boolean; namesChild?: boolean };
 
-export function TickBox({ student, homework, label, isDone }: Props): ReactNode {
-  const styles = useStyles();
+export function TickBox({ student, homework, isDone, namesChild }: Props): ReactNode {
   const toggle = (): void => {
     lightTap();
     toggleTick(student, homework);
@@ -21,27 +20,22 @@ export function TickBox({ student, homework, label, isDone }: Props): ReactNode 
     <Touchable
       role="checkbox"
       aria-checked={isDone}
-      aria-label={label}
+      aria-label={joined([namesChild && student.shortName, homeworkName(homework)], ', ')}
       onPress={toggle}
       style={styles.target}
     >
-      <View style={[styles.box, isDone && styles.done]}>
-        {isDone && <Icon name="checkmark" size={17} color="onSelected" />}
-      </View>
+      <Checkbox isChecked={isDone} />
     </Touchable>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  target: { alignSelf: 'flex-start', alignItems: 'center', justifyContent: 'center' },
-  box: {
-    width: 24,
-    height: 24,
+const styles = StyleSheet.create({
+  // The box lines up with the text above it, and the target reaches out around it.
+  target: {
+    alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 8,
-    borderWidth: 2,
-    borderColor: colors.controlEdge,
+    marginLeft: -11,
+    marginRight: -2,
   },
-  done: { borderColor: colors.selected, backgroundColor: colors.selected },
-}));
+});

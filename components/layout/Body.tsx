@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { column, GUTTER, space } from '@/src/theme/spacing';
@@ -9,19 +9,18 @@ import { RefreshButton, usePullToRefresh } from './Refresh';
 type BodyProps = {
   /** Small buttons at the foot of the content. */
   actions?: ReactNode;
-  contentStyle?: StyleProp<ViewStyle>;
   ref?: Ref<ScrollView>;
   children: ReactNode;
 };
 
 /** A screen's scrolling content, with refresh. */
-export function Body({ actions, contentStyle, ref, children }: BodyProps): ReactNode {
+export function Body({ actions, ref, children }: BodyProps): ReactNode {
   const refreshControl = usePullToRefresh();
   return (
     <ScrollView
       ref={ref}
       refreshControl={refreshControl}
-      contentContainerStyle={[bodyStyles.content, contentStyle]}
+      contentContainerStyle={bodyStyles.content}
     >
       {children}
       <Row centered>
@@ -35,7 +34,7 @@ export function Body({ actions, contentStyle, ref, children }: BodyProps): React
 type ListProps<Item> = {
   data: Item[];
   keyOf: (item: Item) => string;
-  renderRow: (item: Item) => ReactElement;
+  renderRow: (item: Item) => ReactElement | null;
   header?: ReactElement | null;
   empty?: ReactElement | null;
   /** About a screenful. The rest is drawn after the first paint. */
@@ -77,7 +76,7 @@ export function ListBody<Item>({
 export const bodyStyles = StyleSheet.create({
   content: {
     ...column,
-    gap: space.md,
+    gap: 10,
     paddingHorizontal: GUTTER,
     paddingTop: space.xs,
     paddingBottom: space.lg,

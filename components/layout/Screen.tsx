@@ -7,8 +7,11 @@ import { StudentChip } from '@/components/students/StudentChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Title } from '@/components/ui/Title';
-import { classLabel } from '@/core/rules/siblings';
+import type { SchoolDate } from '@/core/api/common';
+import { classOn } from '@/core/rules/siblings';
+import { joined } from '@/core/text/text';
 import { useFamily, useStudent } from '@/hooks/use-family';
+import { useToday } from '@/hooks/use-school-time';
 import { column, GUTTER, space } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
@@ -16,8 +19,10 @@ import { ConnectionBar } from './ConnectionBar';
 
 type Props = {
   title: string;
-  /** The student's class, unless given. */
-  eyebrow?: string;
+  /** The student's name and class, unless given. */
+  eyebrow?: ReactNode;
+  /** The date that the screen shows, if not today. The class is the one on that date. */
+  date?: SchoolDate;
   /** For a long title that shares its line with the back button and the chip. */
   smallTitle?: boolean;
   hasBack?: boolean;
@@ -32,6 +37,7 @@ type Props = {
 export function Screen({
   title,
   eyebrow,
+  date,
   smallTitle,
   hasBack,
   hasChip = true,
@@ -44,6 +50,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const student = useStudent();
   const hasSiblings = useFamily().students.length > 1;
+  const today = useToday();
+  const whose = joined([student.shortName, classOn(student, date ?? today)]);
 
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -52,7 +60,7 @@ export function Screen({
           {hasBack && (
             <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
           )}
-          <Title eyebrow={eyebrow ?? classLabel(student)} title={title} small={smallTitle} />
+          <Title eyebrow={eyebrow ?? whose} title={title} small={smallTitle} />
           <Row>
             {actions}
             {hasChip && hasSiblings && <StudentChip />}

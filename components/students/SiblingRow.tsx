@@ -4,18 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { dueSoonLabel } from '@/core/rules/homework';
-import { classLabel } from '@/core/rules/siblings';
-import { lastBell } from '@/core/schedule/timetable';
-import { counted, joined } from '@/core/text/text';
+import { comingDay } from '@/core/rules/date-labels';
+import { dayOff } from '@/core/rules/day-labels';
+import { classOn } from '@/core/rules/siblings';
+import { hoursOn } from '@/core/schedule/bells';
+import { joined } from '@/core/text/text';
 import { useDiary, useHasWholeYear } from '@/hooks/use-diary';
-import { useHomeworkCount } from '@/hooks/use-homework';
-import { useUnreadCount } from '@/hooks/use-remarks';
+import { useCountLeft, useHomeworkList } from '@/hooks/use-homework';
 import { useToday } from '@/hooks/use-school-time';
+import { useUnread } from '@/hooks/use-unread';
 import type { LinkedStudent } from '@/src/state/family';
 import { radius, row, space } from '@/src/theme/spacing';
 
 import { Avatar } from './Avatar';
+import { StaleMark } from './StaleMark';
 
 type Props = { student: LinkedStudent; isActive: boolean; onPress: () => void };
 
@@ -23,16 +25,19 @@ type Props = { student: LinkedStudent; isActive: boolean; onPress: () => void };
 export function SiblingRow({ student, isActive, onPress }: Props): ReactNode {
   const today = useToday();
   const diary = useDiary(student);
-  const count = useHomeworkCount(student);
+  const list = useHomeworkList(student);
+  const left = useCountLeft(student, list?.coming?.work);
   const hasWholeYear = useHasWholeYear([student]);
-  const unread = useUnreadCount(student);
+  const unread = useUnread(student).label;
 
-  const bell = diary && lastBell(diary, today);
-  const day = diary && (bell ? `ends ${bell}` : 'no school today');
+  const hours = diary && hoursOn(diary.schedule, today);
+  const isUnknown = diary && dayOff(diary.schedule, today).kind === 'unknown';
+  const day =
+    diary && (hours ? `ends ${hours.endTime}` : isUnknown ? 'no timetable yet' : 'no school today');
+  const due = list?.coming && `${left || 'Nothing'} due by ${comingDay(list.coming.date, today)}`;
   // "Nothing due" is a promise that part of a year cannot make.
-  const work =
-    count && (hasWholeYear || count.soon?.count) ? dueSoonLabel(count) : 'Not downloaded yet';
-  const news = joined([work, unread > 0 && counted(unread, 'new remark')]);
+  const work = list && (hasWholeYear || left) ? due : 'Not downloaded yet';
+  const news = joined([work, unread]);
 
   return (
     <Card
@@ -46,13 +51,14 @@ export function SiblingRow({ student, isActive, onPress }: Props): ReactNode {
       <View style={styles.words}>
         <Text variant="strong">{student.name}</Text>
         <Text variant="small" color="muted">
-          {joined([classLabel(student), day])}
+          {joined([`Class ${classOn(student, today)}`, day])}
         </Text>
         {news !== '' && (
           <Text variant="captionStrong" color="accent">
             {news}
           </Text>
         )}
+        <StaleMark student={student} />
       </View>
       <Icon
         name={isActive ? 'checkmark-circle' : 'chevron-forward'}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useStudent } from '@/hooks/use-family';
 import { openSwitcher } from '@/src/state/switcher';
-import { radius, row } from '@/src/theme/spacing';
+import { radius, TOUCH_TARGET } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
 import { Avatar } from './Avatar';
@@ -19,26 +19,27 @@ export function StudentChip(): ReactNode {
       onPress={openSwitcher}
       style={styles.chip}
     >
-      <Avatar student={student} size={32} />
-      <Text variant="smallStrong" style={styles.name}>
-        {student.shortName}
-      </Text>
-      <Icon name="swap-horizontal" size={16} color="accent" />
+      <Avatar student={student} size={TOUCH_TARGET} />
+      <View style={styles.badge}>
+        <Icon name="swap-horizontal" size={12} color="accent" />
+      </View>
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  chip: {
-    ...row,
-    gap: 6,
-    maxWidth: '100%',
-    paddingLeft: 5,
-    paddingRight: 10,
-    borderRadius: radius.card,
+  chip: { borderRadius: radius.pill },
+  badge: {
+    position: 'absolute',
+    right: -5,
+    bottom: -5,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.cardEdge,
+    borderColor: colors.controlEdge,
     backgroundColor: colors.surface,
   },
-  name: { flexShrink: 1 },
 }));

@@ -1,83 +1,137 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HomeworkLine } from '@/components/homework/HomeworkLine';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { SchoolDate } from '@/core/api/common';
-import {
-  attendedPeriodsOn,
-  bellStates,
-  soleTeacherOf,
-  spokenPeriod,
-  subjectLine,
-  type Schedule,
-} from '@/core/schedule/timetable';
-import { useNow } from '@/hooks/use-school-time';
-import { row, space, TOUCH_TARGET } from '@/src/theme/spacing';
+import { homeworkId } from '@/core/rules/homework';
+import { breakLabel, hoursLabel, periodLabel, spokenLesson } from '@/core/rules/lesson-labels';
+import type { DiaryPage } from '@/core/rules/page';
+import type { PageLesson } from '@/core/rules/page-lesson';
+import type { BellState } from '@/core/schedule/bells';
+import { periodsOf, type Period } from '@/core/schedule/periods';
+import { useBell } from '@/hooks/use-bell';
+import { space } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/themed-styles';
 
-import { BellTag } from './BellTag';
+import { LessonDetails, LessonSubject } from './LessonNames';
+import { LessonTags } from './LessonTags';
 
-/** `detailed` adds teachers and end times, and tints the current period. */
-type Props = { schedule: Schedule; date: SchoolDate; detailed?: boolean };
+const SIGN_WIDTH = 8.5;
+const LARGEST_PERIOD_SCALE = 1.3;
 
-export function PeriodList({ schedule, date, detailed }: Props): ReactNode {
+type LessonProps = { item: PageLesson; bell?: BellState; time?: string; detailed?: boolean };
+
+function ListedLesson({ item, bell, time, detailed }: LessonProps): ReactNode {
   const styles = useStyles();
-  const textScale = useTextScale();
-  const bells = bellStates(schedule, date, useNow());
   return (
-    <View role="list" style={styles.list}>
-      {attendedPeriodsOn(schedule, date).map((period) => {
-        const bell = bells[period.period];
-        const subjects = subjectLine(period.taken);
-        const teacher = detailed ? soleTeacherOf(schedule, period.taken) : undefined;
-        return (
-          <View
-            key={period.period}
-            role="listitem"
-            aria-label={spokenPeriod(period, subjects, teacher, bell)}
-            aria-current={bell === 'now' && 'time'}
-            style={[styles.row, detailed && bell === 'now' && styles.current]}
-            accessible
-          >
-            <Text
-              variant="compactFigure"
-              color="accent"
-              style={styles.period}
-            >{`P${period.period}`}</Text>
-            <Row style={styles.lesson}>
-              <View style={[styles.names, { flexBasis: 100 * textScale }]}>
-                <Text variant="strong">{subjects}</Text>
-                {teacher && (
-                  <Text variant="small" color="muted">
-                    {teacher}
-                  </Text>
-                )}
-              </View>
-              <BellTag bell={bell} />
+    <>
+      <View role="group" aria-label={spokenLesson(item, bell)} accessible>
+        <Row spread>
+          <LessonSubject item={item} />
+          <Row style={styles.end}>
+            <LessonTags item={item} bell={bell} namesRoom={!detailed} />
+            {time && (
               <Text variant="small" color="muted">
-                {detailed ? `${period.startTime}–${period.endTime}` : period.startTime}
+                {time}
               </Text>
-            </Row>
-          </View>
-        );
-      })}
+            )}
+          </Row>
+        </Row>
+        {detailed && <LessonDetails item={item} />}
+      </View>
+      {detailed && item.lesson?.note && (
+        <Text variant="small" color="secondary">
+          {item.lesson.note}
+        </Text>
+      )}
+      {!detailed && item.due.length > 0 && (
+        <View style={styles.work}>
+          {item.due.map((homework) => (
+            <HomeworkLine key={homeworkId(homework)} homework={homework} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+/** `detailed` gives teachers, rooms, breaks and end times. Otherwise each lesson has the work due in it. */
+type Props = { page: DiaryPage; detailed?: boolean };
+
+function ListedPeriod({
+  page,
+  detailed,
+  period,
+  width,
+}: Props & { period: Period<PageLesson>; width: number }): ReactNode {
+  const styles = useStyles();
+  const { bell, on } = useBell(page, period);
+  const time = detailed ? hoursLabel(period) : period.startTime;
+  return (
+    <View
+      role="listitem"
+      aria-current={bell === 'now' && 'time'}
+      style={[styles.row, detailed && bell === 'now' && styles.current]}
+    >
+      <Text variant="pinnedStrong" color="accent" style={[styles.period, { width }]}>
+        {periodLabel(period)}
+      </Text>
+      <View style={styles.lessons}>
+        {period.lessons.map((item, index) => (
+          <ListedLesson
+            key={item.key}
+            item={item}
+            bell={item === on ? bell : undefined}
+            time={index === 0 ? time : undefined}
+            detailed={detailed}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function PeriodList({ page, detailed }: Props): ReactNode {
+  const styles = useStyles();
+  const scale = Math.min(useTextScale(), LARGEST_PERIOD_SCALE);
+  const periods = periodsOf(page.rows);
+  const width =
+    Math.max(...periods.map((period) => periodLabel(period).length)) * SIGN_WIDTH * scale +
+    space.sm;
+  return (
+    <View role="list">
+      {(detailed ? page.rows : periods).map((row) =>
+        row.kind === 'period' ? (
+          <ListedPeriod key={row.key} page={page} period={row} width={width} detailed={detailed} />
+        ) : (
+          <Row key={row.key} role="listitem" spread style={[styles.pause, { paddingLeft: width }]}>
+            <Text variant="small" color="muted">
+              {breakLabel(row)}
+            </Text>
+            <Text variant="small" color="muted">
+              {hoursLabel(row)}
+            </Text>
+          </Row>
+        ),
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  list: { marginTop: space.xs },
   row: {
-    ...row,
-    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
     paddingVertical: space.sm,
     borderTopWidth: 1,
     borderColor: colors.rule,
   },
+  pause: { paddingVertical: 3, borderTopWidth: 1, borderColor: colors.rule },
   current: { marginHorizontal: -14, paddingHorizontal: 14, backgroundColor: colors.note },
-  period: { minWidth: 36, marginRight: 2 },
-  lesson: { flex: 1 },
-  names: { flexGrow: 1, flexShrink: 1 },
+  period: { paddingTop: 2 },
+  lessons: { flex: 1, gap: space.xs },
+  end: { marginLeft: 'auto' },
+  // The ticks keep their full height but lend the card back their empty edges.
+  work: { marginTop: -space.md, marginBottom: -10 },
 }));

@@ -14,10 +14,9 @@ const INKS = {
   secondary: 'text',
   danger: 'bad',
   plain: 'accent',
-  quiet: 'muted',
 } satisfies Record<string, ColorRole>;
 
-type Props = Omit<TouchableProps, 'children'> & {
+type Props = TouchableProps & {
   label: string;
   kind?: keyof typeof INKS;
   icon?: IconName;
@@ -34,6 +33,7 @@ export function Button({
   busy,
   disabled,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   const styles = useStyles();
@@ -50,11 +50,10 @@ export function Button({
       <Text variant={small ? 'smallStrong' : 'strong'} color={ink} centered style={styles.label}>
         {label}
       </Text>
+      {children}
     </Touchable>
   );
 }
-
-const BARE = { paddingHorizontal: 0, borderRadius: space.sm };
 
 const useStyles = themedStyles((colors) => ({
   button: { ...row, justifyContent: 'center', gap: 6, paddingVertical: space.xs, maxWidth: '100%' },
@@ -64,6 +63,5 @@ const useStyles = themedStyles((colors) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.cardEdge, backgroundColor: colors.surface },
   danger: { backgroundColor: colors.badTint },
-  plain: BARE,
-  quiet: BARE,
+  plain: { paddingHorizontal: 0, borderRadius: space.sm },
 }));

@@ -16,7 +16,7 @@ export function Row({ spread, centered, style, ...rest }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { ...row, flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
+  row: { ...row, flexWrap: 'wrap', maxWidth: '100%', columnGap: space.sm, rowGap: space.xs },
   spread: { justifyContent: 'space-between' },
   centered: { justifyContent: 'center' },
 });

@@ -23,7 +23,7 @@ export function SchoolText({ text, foldable = true, ...rest }: Props): ReactNode
     <>
       <Text selectable numberOfLines={isLong && !isOpen ? FOLDED_LINES : undefined} {...rest}>
         {splitLinks(text).map((piece, index) =>
-          piece.isLink ? <Link key={index} url={piece.text} /> : piece.text,
+          piece.url ? <Link key={index} url={piece.url} text={piece.text} /> : piece.text,
         )}
       </Text>
       {isLong && (

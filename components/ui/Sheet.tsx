@@ -51,7 +51,9 @@ export function Sheet({ title, eyebrow, onClose, footer, children }: Props): Rea
         <View style={styles.head} {...drag.panHandlers}>
           <View style={styles.grip} />
           <View style={styles.titleRow}>
-            <Title eyebrow={eyebrow} title={title} />
+            <View style={styles.title}>
+              <Title eyebrow={eyebrow} title={title} />
+            </View>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
         </View>
@@ -91,6 +93,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.controlEdge,
   },
   titleRow: { ...row, gap: space.sm },
+  title: { flex: 1 },
   content: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: space.xs },
   footer: { paddingHorizontal: GUTTER, paddingTop: 6 },
 }));

@@ -10,6 +10,8 @@ export type Props = TextProps & {
   color?: ColorRole;
   /** In a row: take the room that is left, and wrap within it. */
   fill?: boolean;
+  /** In a row: take only the room that it needs, and wrap if there is less. */
+  shrink?: boolean;
   centered?: boolean;
   struck?: boolean;
 };
@@ -18,6 +20,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   fill,
+  shrink,
   centered,
   struck,
   style,
@@ -32,6 +35,7 @@ export function Text({
         inks[color],
         styles.text,
         fill && styles.fill,
+        shrink && styles.shrink,
         centered && styles.centered,
         struck && styles.struck,
         style,
@@ -44,6 +48,7 @@ export function Text({
 const styles = StyleSheet.create({
   text: { maxWidth: '100%' },
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
 });

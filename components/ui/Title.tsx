@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
-type Props = { eyebrow: string; title: string; small?: boolean };
+type Props = { eyebrow: ReactNode; title: string; small?: boolean };
 
 export function Title({ eyebrow, title, small }: Props): ReactNode {
   return (
@@ -18,4 +18,7 @@ export function Title({ eyebrow, title, small }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ block: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // With `flexShrink` as well, Yoga would give it no width of its own, and the row would never wrap.
+  block: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -13,6 +13,8 @@ const year = diary({
     }),
     entry('hindi', null, '2026-11-02', { subject: 'Hindi', topic: 'कविता पाठ' }),
     entry('prices', null, '2027-01-11', { topic: 'Cafe prices (a+b)*2' }),
+    entry('halves', '2-1', '2027-01-12', { topic: 'Fractions', teacherName: null }),
+    entry('blank', '3-1', '2027-01-13', { topic: '' }),
   ],
 });
 
@@ -22,6 +24,9 @@ test.each([
   ['strasse  au', undefined, ['cafe']],
   ['कविता', undefined, ['hindi']],
   ['(a+b)*', undefined, ['prices']],
+  ['fractions maths', undefined, ['halves']],
+  ['rao mathematics', undefined, ['halves', 'prices']],
+  ['fractions french', undefined, []],
   ['.*', undefined, []],
   [' ', undefined, []],
   ['', 'Hindi', ['hindi']],

@@ -1,45 +1,52 @@
-import { subjectLine } from '@/core/schedule/timetable';
+import type { DayRow } from '@/core/schedule/periods';
 import { joined } from '@/core/text/text';
 
 import { fullDate, shortDate } from './date-labels';
-import { taughtBy, unwrittenLabel, type DiaryPage, type Lesson, type PagePeriod } from './diary';
-import { hasHomework, type Homework } from './homework';
+import { blankLabel, dayOff, specialDayLabel, weekLabelOn } from './day-labels';
+import { breakLabel, hoursLabel, lessonSentence, periodLabel } from './lesson-labels';
+import type { DiaryPage } from './page';
+import type { PageLesson } from './page-lesson';
 
-function lessonLines(lesson: Lesson): string[] {
+function lessonLines(item: PageLesson, blank = ''): string[] {
+  const { lesson, entries, set, due } = item;
   return [
-    joined([lesson.subject, taughtBy(lesson)], ', '),
-    ...lesson.entries.flatMap((entry) => {
-      const due = entry.homeworkDue ? ` (due ${shortDate(entry.homeworkDue)})` : '';
-      return [entry.topic, hasHomework(entry) ? `Homework${due}: ${entry.homework}` : ''];
-    }),
+    lessonSentence(item),
+    lesson?.note ?? '',
+    blank,
+    ...entries.map(({ topic }) => topic),
+    ...due.map(({ text }) => `Due in this lesson: ${text}`),
+    ...set.map(
+      (work) => `Homework${work.due ? ` (due ${shortDate(work.due)})` : ''}: ${work.text}`,
+    ),
   ];
 }
 
-function periodLines(page: DiaryPage, period: PagePeriod): string[] {
-  const unwritten = subjectLine(period.unwritten);
+function rowLines(page: DiaryPage, row: DayRow<PageLesson>): string[] {
+  if (row.kind === 'break') return [`${row.startTime} ${breakLabel(row)}`];
   return [
-    `P${period.period} ${period.startTime}–${period.endTime}`,
-    ...period.written.flatMap(lessonLines),
-    ...(unwritten ? [unwritten, unwrittenLabel(page)] : []),
+    `${periodLabel(row)} ${hoursLabel(row)}`,
+    ...row.lessons.flatMap((item) => lessonLines(item, blankLabel(page, row, item))),
   ];
 }
 
 /** The page as plain text, for the share sheet. */
-export function pageAsText(heading: string, page: DiaryPage, due: Homework[]): string {
+export function pageAsText(heading: string, page: DiaryPage): string {
+  const { schedule, date, rows, other, alsoDue } = page;
   const section = (title: string, lines: string[]): string[] =>
     lines.length > 0 ? [title, ...lines] : [];
   return joined(
     [
-      [heading, fullDate(page.date)],
-      page.periods.length === 0 ? [page.holiday ?? 'No school'] : [],
+      [heading, joined([fullDate(date), weekLabelOn(schedule, date)]), specialDayLabel(page)],
+      rows.length === 0 ? [dayOff(schedule, date).title] : [],
       section(
         'Due this day',
-        due.map(({ subject, homework }) => joined([subject, homework], ': ')),
+        alsoDue.map(({ subject, text }) => `${subject}: ${text}`),
       ),
-      ...page.periods
-        .filter(({ taken }) => taken.length > 0)
-        .map((period) => periodLines(page, period)),
-      section('Other', page.other.flatMap(lessonLines)),
+      ...rows.map((row) => rowLines(page, row)),
+      section(
+        'Other',
+        other.flatMap((item) => lessonLines(item)),
+      ),
     ].map((lines) => joined(lines, '\n')),
     '\n\n',
   );

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { SEEDED } from '@/core/testing/builders';
 
-import { activeAmong, toSiblings } from './siblings';
+import { activeAmong, classOn, toSiblings } from './siblings';
 
 const family = (...names) =>
   names.map((name, index) => ({ id: `s${index}`, name, className: `${index % 2}`, section: 'A' }));
@@ -50,4 +50,17 @@ test('a child keeps their colour as others come and go', () => {
 test('a saved student who is no longer linked gives way to the first', () => {
   expect(activeAmong(family('A', 'B'), 's1').name).toBe('B');
   expect(activeAmong(family('A', 'B'), 'gone').name).toBe('A');
+});
+
+test('after a planned move from 8-A to 8-B, each date has its own class', () => {
+  const classes = [
+    { className: '8', section: 'A', validFrom: '2026-10-01', validTo: '2027-01-31' },
+    { className: '8', section: 'B', validFrom: '2027-02-01', validTo: null },
+  ];
+  const dates = ['2026-09-01', '2027-01-31', '2027-02-01'];
+  expect(dates.map((date) => classOn({ ...classes[0], classes }, date))).toEqual([
+    '8-A',
+    '8-A',
+    '8-B',
+  ]);
 });

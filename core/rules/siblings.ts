@@ -1,11 +1,15 @@
+import type { SchoolDate } from '@/core/api/common';
 import type { Student } from '@/core/api/profile';
 import { joined } from '@/core/text/text';
 
 /** A student with what tells them apart from their siblings at a glance. */
 export type Sibling = Student & { shortName: string; initials: string; colour: number };
 
-export function classLabel({ className, section }: Pick<Student, 'className' | 'section'>): string {
-  return `Class ${joined([className, section], '-')}`;
+/** "8-A": the student's class on that date, so that a planned move comes due with no signal too. */
+export function classOn(student: Student, date: SchoolDate): string {
+  const begun = student.classes.findLast(({ validFrom }) => (validFrom ?? date) <= date);
+  const { className, section } = begun ?? student.classes[0] ?? student;
+  return joined([className, section], '-');
 }
 
 function nameParts({ name }: Student): { first: string[]; last: string[] } {

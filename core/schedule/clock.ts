@@ -18,3 +18,8 @@ export function greeting(time: BellTime): string {
   if (time < '12:00') return 'Good morning';
   return time < '17:00' ? 'Good afternoon' : 'Good evening';
 }
+
+export function minutesBetween(from: BellTime, to: BellTime): number {
+  const minutes = (time: BellTime): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return minutes(to) - minutes(from);
+}

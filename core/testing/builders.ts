@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
+import { toDiary } from '@/core/rules/diary';
 import { addDays, monthOf, monthsOfYear } from '@/core/schedule/calendar';
+import { courseKey, studentSchedule } from '@/core/schedule/courses';
 
 export const SEEDED = { seed: 2027, numRuns: 150 };
 
@@ -66,22 +68,79 @@ export const WEEK = [1, 2, 3, 4, 5].flatMap((weekday) => [
   slot(`${weekday}-2`, weekday, 2, 'English'),
 ]);
 
-/** A diary with the whole year downloaded. */
-export function diary({
-  slots = WEEK,
-  entries = [],
-  holidays = [],
-  foldedSubjects = [],
+export function weekPattern(more = {}) {
+  return {
+    validFrom: null,
+    validTo: null,
+    workingDays: [1, 2, 3, 4, 5],
+    weekNames: [],
+    weeksSkipHolidays: false,
+    weeks: [],
+    ...more,
+  };
+}
+
+export function change(slotId, date, more = {}) {
+  return {
+    slotId,
+    date,
+    cancelled: false,
+    subject: null,
+    teacherId: null,
+    room: null,
+    startTime: null,
+    endTime: null,
+    note: null,
+    ...more,
+  };
+}
+
+export function holiday(date, title = 'Holiday', forClass = false) {
+  return { date, title, forClass };
+}
+
+const TEACHERS = [
+  { id: 'rao', name: 'Mrs Rao', subjects: [], active: true },
+  { id: 'das', name: 'Mr Das', subjects: [], active: true },
+];
+
+/** `hidden` names slots whose courses the family has hidden. */
+export function schedule({
   school = SCHOOL,
+  slots = WEEK,
+  hidden = [],
+  choices = {},
+  ...lists
 } = {}) {
-  const teachers = [{ id: 'rao', name: 'Mrs Rao', subjects: [] }];
-  const months = new Map(
-    monthsOfYear(school).map((month) => [
-      month,
-      entries.filter(({ date }) => monthOf(date) === month),
-    ]),
+  const unticked = slots
+    .filter(({ id }) => hidden.includes(id))
+    .map((own) => [courseKey(own), false]);
+  return studentSchedule(
+    school,
+    {
+      slots,
+      teachers: TEACHERS,
+      holidays: [],
+      weekPatterns: [weekPattern()],
+      specialDays: [],
+      changes: [],
+      version: '1',
+      ...lists,
+    },
+    { ...choices, ...Object.fromEntries(unticked) },
   );
-  return { school, timetable: { slots, teachers, holidays, version: '1' }, foldedSubjects, months };
+}
+
+/** A diary with the whole year downloaded. */
+export function diary({ entries = [], ...records } = {}) {
+  const own = schedule(records);
+  const months = [
+    ...new Set([...entries.map(({ date }) => monthOf(date)), ...monthsOfYear(own.school)]),
+  ].sort();
+  return toDiary(
+    own,
+    new Map(months.map((month) => [month, entries.filter(({ date }) => monthOf(date) === month)])),
+  );
 }
 
 export function dateWithin(first, days) {

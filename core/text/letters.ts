@@ -20,8 +20,9 @@ export function plainLetters(text: string): string {
     .replace(/[ßıłøđæœς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
-/** Orders names, ignoring case and accents. `localeCompare` first loads tables, which delays a screen. */
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Orders names as the phone's language does. */
 export function alphabetical(a: string, b: string): number {
-  const [first, second] = [plainLetters(a), plainLetters(b)];
-  return Number(first > second) - Number(first < second);
+  return collator.compare(a, b);
 }

@@ -1,5 +1,5 @@
 import type { Notice, SchoolEvent } from '@/core/api/events';
-import { isFoldedAway } from '@/core/schedule/timetable';
+import { isInHiddenCourse, studentSchedule } from '@/core/schedule/courses';
 import { distinct } from '@/core/text/text';
 import { EventLogChannel, type EventCursor } from '@/src/services/push-channel';
 
@@ -26,7 +26,7 @@ export function studentOf({ studentId }: SchoolEvent): LinkedStudent | undefined
   return linkedStudents().find(({ id }) => id === studentId);
 }
 
-/** False for silent events, kinds that are switched off, and homework in "Not my lesson". */
+/** False for silent events, kinds that are switched off, and homework in a hidden course. */
 export function isWorthTelling(event: SchoolEvent): event is Notice {
   const student = studentOf(event);
   if (event.kind === 'changed' || !student) return false;
@@ -35,8 +35,8 @@ export function isWorthTelling(event: SchoolEvent): event is Notice {
   const school = useStoredFamily.getState().family?.school;
   const { timetable } = yearOf(useYears.getState(), student);
   if (event.kind !== 'homework' || !school || !timetable) return true;
-  const { foldedSubjects } = marksOf(useMarks.getState(), student);
-  return !isFoldedAway({ school, timetable, foldedSubjects }, event);
+  const { choices } = marksOf(useMarks.getState(), student);
+  return !isInHiddenCourse(studentSchedule(school, timetable, choices), event);
 }
 
 /** Refreshes what the events concern, each student once. */

@@ -1,19 +1,22 @@
 import { create } from 'zustand';
 
+import type { Attendance } from '@/core/api/attendance';
 import type { DiaryEntries } from '@/core/api/diary';
 import type { School } from '@/core/api/profile';
 import type { Timetable } from '@/core/api/timetable';
-import type { Diary } from '@/core/rules/diary';
+import { toDiary, type Diary, type DiaryMonths } from '@/core/rules/diary';
+import { studentSchedule, type CourseChoices } from '@/core/schedule/courses';
 import { monthOfResource } from '@/src/services/student-api';
 
+import { migrateFoldedSubjects } from './marks';
 import { queryClient } from './query-client';
 import { isStudentKey, scopeKey, type Scope } from './scope';
 
-export type CachedYear = { timetable?: Timetable; months: Diary['months'] };
+export type CachedYear = { timetable?: Timetable; attendance?: Attendance; months: DiaryMonths };
 
 const NO_YEAR: CachedYear = { months: new Map() };
 
-/** Each student's cached timetable and months as one value, so a screen subscribes once, not twelve times. */
+/** Each student's cached year as one value, so a screen subscribes once, not twelve times. */
 export const useYears = create<Record<string, CachedYear>>(() => ({}));
 
 export function yearOf(years: Record<string, CachedYear>, scope: Scope): CachedYear {
@@ -22,11 +25,10 @@ export function yearOf(years: Record<string, CachedYear>, scope: Scope): CachedY
 
 export function diaryOf(
   school: School,
-  year: CachedYear,
-  foldedSubjects: string[],
+  { timetable, months }: CachedYear,
+  choices: CourseChoices,
 ): Diary | undefined {
-  const { timetable, months } = year;
-  return timetable && { school, timetable, months, foldedSubjects };
+  return timetable && toDiary(studentSchedule(school, timetable, choices), months);
 }
 
 function withMonth(year: CachedYear, month: string, data?: DiaryEntries): CachedYear {
@@ -46,9 +48,10 @@ export function followCache(): void {
 
     let year = held;
     if (month) year = withMonth(held, month, data as DiaryEntries | undefined);
-    if (name === 'timetable' && data !== held.timetable) {
-      year = { ...held, timetable: data as Timetable | undefined };
+    if ((name === 'timetable' || name === 'attendance') && data !== held[name]) {
+      year = { ...held, [name]: data };
     }
+    if (year.timetable) migrateFoldedSubjects({ account, id }, year.timetable);
     if (year !== held) useYears.setState({ [scopeKey({ account, id })]: year });
   });
 }

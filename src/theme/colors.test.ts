@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 
+import { HUE_COUNT } from '@/core/rules/hues';
+
 import { childColors, palettes } from './colors';
+import { hues } from './hues';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
@@ -50,4 +53,12 @@ test.each(Object.entries(palettes))('the %s theme is readable', (_, colors) => {
 test('a new colour cannot go unchecked', () => {
   const checked = new Set([...TEXT.flat(), ...EDGES_AND_ICONS.flat(), ...DECORATION]);
   expect(Object.keys(palettes.light).filter((role) => !checked.has(role))).toEqual([]);
+});
+
+test.each(Object.entries(hues))("each subject's hue is readable in the %s theme", (scheme, own) => {
+  expect(own).toHaveLength(HUE_COUNT);
+  const papers = PAPERS.map((paper) => palettes[scheme][paper]);
+  expect(
+    own.filter(({ ink, tint }) => [tint, ...papers].some((ground) => contrast(ink, ground) < 4.5)),
+  ).toEqual([]);
 });

@@ -1,0 +1,44 @@
+// Widths in em of a bold sans-serif, rounded up. Anything else counts as a full square.
+const WIDTHS: [RegExp, number][] = [
+  [/\p{M}/u, 0],
+  [/[ijlI ']/, 0.3],
+  [/[frt1.,:()]/, 0.43],
+  [/[mwMW]/, 1],
+  [/[CGOQ&]/, 0.88],
+  [/[\p{Lu}0]/u, 0.73],
+  [/[\p{Ll}\d/+_-]/u, 0.63],
+];
+
+function widthOf(text: string): number {
+  return Array.from(text).reduce(
+    (sum, sign) => sum + (WIDTHS.find(([kind]) => kind.test(sign))?.[1] ?? 1),
+    0,
+  );
+}
+
+/** Ends on a consonant, as a timetable's own short forms do: "Math.", "Geogr.". */
+function abbreviated(word: string, ems: number): string {
+  if (widthOf(word) <= ems) return word;
+  const signs = Array.from(word);
+  while (signs.length > 1 && widthOf(`${signs.join('')}.`) > ems) signs.pop();
+  return `${signs.join('').replace(/(...)[aeiou]+$/, '$1')}.`;
+}
+
+/**
+ * A name as at most so many lines of a narrow cell. Left to itself, a phone would break a long word
+ * anywhere and cut off the rest.
+ */
+export function fitted(text: string, ems: number, mostLines: number): string[] {
+  const words = text
+    .split(/\s+|(?=\()/)
+    .flatMap((word) => (widthOf(word) > ems ? word.split(/[-_/]/) : word))
+    .filter(Boolean)
+    .map((word) => abbreviated(word, ems));
+  const lines: string[] = [];
+  for (const word of words) {
+    const longer = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && widthOf(longer) <= ems) lines[lines.length - 1] = longer;
+    else lines.push(word);
+  }
+  return lines.slice(0, mostLines).map((line) => line.replace(/^\(([^)]*)$/, '$1'));
+}
