@@ -1,13 +1,10 @@
-import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import Ionicons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+import Icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
-export const fontFiles = {
-  Icons: Ionicons,
-  JakartaMedium: PlusJakartaSans_500Medium,
-  JakartaBold: PlusJakartaSans_700Bold,
-  JakartaHeavy: PlusJakartaSans_800ExtraBold,
-};
+import JakartaBold from '@/assets/fonts/PlusJakartaSans-Bold.ttf';
+import JakartaHeavy from '@/assets/fonts/PlusJakartaSans-ExtraBold.ttf';
+import JakartaMedium from '@/assets/fonts/PlusJakartaSans-Medium.ttf';
+
+/** `npm run fonts` writes these. */
+export const fontFiles = { Icons, JakartaMedium, JakartaBold, JakartaHeavy };
 
 export type FontName = keyof typeof fontFiles;

@@ -1,0 +1,5 @@
+import { rewriteLetters } from './letters';
+
+const OUT_DIR = 'assets/fonts';
+
+void rewriteLetters(OUT_DIR);
