@@ -2,9 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
-const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+export const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-/** Runs Expo's command line, which needs no account and no network for anything done here. */
+/** A build needs no Expo account and no network. */
+export const OFFLINE = { EXPO_OFFLINE: '1' };
+
 export async function runExpo(
   args: string[],
   env: Record<string, string> = {},
@@ -13,7 +15,7 @@ export async function runExpo(
   const child = spawn(process.execPath, [expoCli, ...args], {
     cwd,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...env },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
   });
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new Error(`expo ${args.join(' ')} failed.`);

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
-import { runExpo } from './expo';
+import { OFFLINE, runExpo } from './expo';
 
 const OUT_DIR = 'dist/phones';
 
@@ -11,9 +11,7 @@ export async function exportPhoneBundles(platforms: ('android' | 'ios')[]): Prom
   const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
   await runExpo(
     ['export', ...chosen, '--output-dir', OUT_DIR, ...(hasCompiler ? [] : ['--no-bytecode'])],
-    {
-      EXPO_PUBLIC_API_URL: 'https://diary.example',
-    },
+    { ...OFFLINE, EXPO_PUBLIC_API_URL: 'https://diary.example' },
   );
   return OUT_DIR;
 }

@@ -21,6 +21,7 @@ async function servePhone(): Promise<void> {
   const apiUrl = `http://${host}:${new URL(server.url).port}`;
   console.log(`${server.greeting.replace(server.url, apiUrl)}\n`);
   try {
+    // Not offline: that leaves out the Expo user's name, which Expo Go on an iPhone checks.
     await runExpo(['start', ...process.argv.slice(2)], {
       EXPO_PUBLIC_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
