@@ -1,17 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { serverAddress } from './server-address';
-
+/** Whether the phone has a connection. Only the app's own requests can tell if the server answers. */
 export function watchConnection(onChange: (isOnline: boolean) => void): () => void {
-  // By default the library would ping Google. What matters here is the school's server.
-  NetInfo.configure({
-    reachabilityUrl: `${serverAddress}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async ({ status }) => status === 200 || status >= 500,
-    useNativeReachability: false,
-  });
+  // The library would otherwise poll Google. Its `isInternetReachable` now means nothing.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   // Null means not known yet, which is not offline.
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    onChange(isConnected !== false && isInternetReachable !== false),
-  );
+  return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
 }
