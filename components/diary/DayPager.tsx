@@ -34,6 +34,9 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
     position.current = { index, isJumping: true };
     strip.current?.scrollTo({ x: index * width, animated: false });
   };
+  const endJump = (): void => {
+    position.current.isJumping = false;
+  };
   const followDate = useEffectEvent(() => {
     // After a swipe the strip is already on its way there.
     if (position.current.index !== index) jumpToOpenDay();
@@ -44,8 +47,10 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
     // A hidden or resizing strip reports offsets that mean nothing.
     if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) return;
     const seen = Math.min(Math.max(Math.round(nativeEvent.contentOffset.x / width), 0), lastIndex);
-    if (seen === position.current.index) position.current.isJumping = false;
-    else if (!position.current.isJumping) {
+    if (seen === position.current.index) endJump();
+    // Most likely a late report from before the jump. Jumping again is right even if it is not.
+    else if (position.current.isJumping) jumpToOpenDay();
+    else {
       position.current.index = seen;
       onTurn(addDays(academicYearStart, seen));
     }
@@ -65,6 +70,8 @@ export function DayPager({ date, onTurn, renderDay }: Props): ReactNode {
       }}
       scrollEventThrottle={16}
       onScroll={followSwipe}
+      // A jump may report no scroll at all.
+      onScrollBeginDrag={endJump}
       onLayout={jumpToOpenDay}
     >
       {pages.map((page) => (
