@@ -42,3 +42,34 @@ test('work that the user comes to need goes ahead while they keep tapping', asyn
   await tap(1);
   expect(work).toHaveBeenCalled();
 });
+
+test.each([
+  ['without a break', 0],
+  ['with short breaks', 900],
+])('tapping %s holds three years of months back for five seconds in all', async (_, breakMs) => {
+  const MONTH_MS = 300;
+  const downloadYear = async () => {
+    for (let month = 0; month < 12; month++) {
+      await new Promise((resolve) => setTimeout(resolve, MONTH_MS));
+      await betweenTaps();
+    }
+  };
+  const start = Date.now();
+  let tookMs;
+  void Promise.all([1, 2, 3].map(downloadYear)).then(() => (tookMs = Date.now() - start));
+  for (let run = 0; run < 20; run++) {
+    await tap(10);
+    await vi.advanceTimersByTimeAsync(breakMs);
+  }
+  expect(tookMs - 12 * MONTH_MS).toBeGreaterThan(4500);
+  expect(tookMs - 12 * MONTH_MS).toBeLessThanOrEqual(5000);
+});
+
+test('a minute later, taps hold work back again', async () => {
+  noteTouch();
+  backgroundWork();
+  await tap(301);
+  const work = backgroundWork();
+  await tap(5);
+  expect(work).not.toHaveBeenCalled();
+});
