@@ -4,9 +4,9 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 
 import { buildServer } from './build-server';
 import { buildWeb } from './build-web';
-import { filesIn } from './files';
+import { appSources, filesIn } from './files';
 
-const WEB_FOLDERS = ['app', 'assets', 'components', 'core', 'hooks', 'navigation', 'public', 'src'];
+const WEB_FOLDERS = ['assets', 'public'];
 const WEB_FILES = [
   'app.json',
   'babel.config.js',
@@ -19,8 +19,8 @@ const STAMP = 'dist/web.sha256';
 
 async function hashOfWebSources(): Promise<string> {
   const hash = createHash('sha256');
-  for (const file of [...WEB_FILES, ...(await filesIn(WEB_FOLDERS))]) {
-    if (!/\.test\.|testing/.test(file)) hash.update(file).update(await readFile(file));
+  for (const file of [...WEB_FILES, ...(await filesIn(WEB_FOLDERS)), ...(await appSources())]) {
+    hash.update(file).update(await readFile(file));
   }
   return hash.digest('hex');
 }

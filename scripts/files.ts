@@ -12,3 +12,9 @@ export async function filesIn(folders: string[]): Promise<string[]> {
     .map((entry) => path.join(entry.parentPath, entry.name))
     .sort();
 }
+
+/** The code that may end up in the app. */
+export async function appSources(): Promise<string[]> {
+  const files = await filesIn(['app', 'components', 'core', 'hooks', 'navigation', 'src']);
+  return files.filter((file) => !/\.test\.|\.d\.ts$|testing/.test(file));
+}
