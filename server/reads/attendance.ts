@@ -4,17 +4,16 @@ import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
-import { academicYearOf } from './school';
+import { rememberForYear } from './school';
 
 export function readAttendance(caller: Caller, student: VisibleStudent): Promise<Answer> {
-  return caller.remember(['attendance', student.id], async () => {
-    const year = await academicYearOf(caller);
+  return rememberForYear(caller, ['attendance', student.id], async ({ year }) => {
     const records = await caller.sql
       .selectFrom('attendance')
       .select(['date', 'status'])
       .where('schoolId', '=', caller.schoolId)
       .where('studentId', '=', student.id)
-      .where((eb) => eb.between('date', year.validFrom, year.validTo))
+      .where((eb) => eb.between('date', year.academicYearStart, year.academicYearEnd))
       .orderBy('date')
       .execute();
     return versionedAnswer<Attendance>({ records });

@@ -29,6 +29,7 @@ describe('a day of the diary', () => {
         topic: 'Fractions',
         homework,
         homeworkDue: '2027-01-12',
+        test: false,
         teacherId: 'das',
         teacherName: 'Mr Das',
         updatedAt: '2027-01-11T03:30:00.000Z',

@@ -1,75 +1,47 @@
 import type { Month, SchoolDate } from '@/core/api/common';
 import type { DiaryEntries, Entry } from '@/core/api/diary';
-import { compareText, idsOf } from '@/core/collections';
-import { appliesOn, monthOf } from '@/core/schedule/calendar';
+import { idsOf } from '@/core/collections';
+import { appliesOn, monthOf, monthsOfYear } from '@/core/schedule/calendar';
 
 import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import { classKey, isTakenBy, takersOf } from '../db/classes';
-import { overlap } from '../db/spans';
-import type { SchoolClass, Span } from '../db/tables';
-import { teacherName } from '../db/teacher-name';
+import { isTakenBy } from '../db/classes';
+import { ALWAYS, overlap, spanOfYear } from '../db/spans';
+import type { Span } from '../db/tables';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
-import { academicYearOf } from './school';
+import { carriedHomework, classMonth, spanOfMonth } from './class-entries';
+import type { ClassEntry } from './class-entries';
+import { schoolToday } from './school';
 
-type ClassEntry = { entry: Entry; takers: string[] | null };
-
-/** Dates compare as text, so the 31st serves as the end of any month. */
-function spanOfMonth(month: Month): Span {
-  return { validFrom: `${month}-01`, validTo: `${month}-31` };
-}
-
-/** One query serves a month to everyone in the class. */
-function classMonth(caller: Caller, schoolClass: SchoolClass, month: Month): Promise<ClassEntry[]> {
-  return caller.remember(['month', classKey(schoolClass), month], async () => {
-    const { validFrom, validTo } = spanOfMonth(month);
-    const rows = await caller.sql
-      .selectFrom('entries')
-      .selectAll()
-      .select(teacherName('entries'))
-      .where('schoolId', '=', caller.schoolId)
-      .where('className', '=', schoolClass.className)
-      .where('section', '=', schoolClass.section)
-      .where((eb) => eb.between('date', validFrom, validTo))
-      .execute();
-    rows.sort((a, b) => compareText(a.date, b.date) || compareText(a.arrival, b.arrival));
-    return rows.map((row) => {
-      const { id, slotId, date, topic, homework, homeworkDue, teacherId, teacherName, updatedAt } =
-        row;
-      const subject = row.subject ?? row.slotSubject;
-      return {
-        entry: {
-          id,
-          slotId,
-          date,
-          subject,
-          topic,
-          homework,
-          homeworkDue,
-          test: false,
-          teacherId,
-          teacherName,
-          updatedAt,
-        },
-        takers: takersOf(row),
-      };
-    });
-  });
-}
-
-/** The span lies within one month. */
-async function entriesIn(caller: Caller, student: VisibleStudent, span: Span): Promise<Entry[]> {
-  const inYear = overlap(span, await academicYearOf(caller));
+/** Of each class's entries, those for the student on the dates when they were in it. */
+async function seenBy(
+  student: VisibleStudent,
+  span: Span | undefined,
+  entriesOf: (classKey: string) => Promise<ClassEntry[]>,
+): Promise<Entry[]> {
   const entries: Entry[] = [];
   for (const membership of student.memberships) {
-    const days = inYear && overlap(inYear, membership);
+    const days = span && overlap(span, membership);
     if (!days) continue;
-    for (const { entry, takers } of await classMonth(caller, membership, monthOf(span.validFrom))) {
+    for (const { entry, takers } of await entriesOf(membership.classKey)) {
       if (appliesOn(days, entry.date) && isTakenBy(takers, student.id)) entries.push(entry);
     }
   }
   return entries;
+}
+
+/** The span lies within one month. */
+async function entriesIn(caller: Caller, student: VisibleStudent, span: Span): Promise<Entry[]> {
+  const year = spanOfYear((await schoolToday(caller)).year);
+  const entries = await seenBy(student, overlap(span, year), (classKey) =>
+    classMonth(caller, classKey, monthOf(span.validFrom)),
+  );
+  if (span.validFrom >= year.validFrom) return entries;
+  return [
+    ...(await seenBy(student, span, (classKey) => carriedHomework(caller, classKey))),
+    ...entries,
+  ];
 }
 
 /** Keyed by the entries themselves, so that classmates who see the same ones share one answer. */
@@ -93,4 +65,16 @@ export function entriesOfMonth(
   month: Month,
 ): Promise<Entry[]> {
   return entriesIn(caller, student, spanOfMonth(month));
+}
+
+export async function allEntries(caller: Caller, student: VisibleStudent): Promise<Entry[]> {
+  const { year } = await schoolToday(caller);
+  const entries = await seenBy(student, ALWAYS, (classKey) => carriedHomework(caller, classKey));
+  for (const month of monthsOfYear(year)) {
+    const days = overlap(spanOfMonth(month), spanOfYear(year));
+    entries.push(
+      ...(await seenBy(student, days, (classKey) => classMonth(caller, classKey, month))),
+    );
+  }
+  return entries;
 }

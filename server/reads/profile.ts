@@ -3,9 +3,8 @@ import type { Account, Profile } from '@/core/api/profile';
 import { visibleStudents } from '../auth/access';
 import type { Caller } from '../auth/caller';
 import { nearestForm, validityOf } from '../db/spans';
-import { dateAt } from '../db/time';
 import { ApiError } from '../http/api-error';
-import { readSchool } from './school';
+import { readSchool, schoolToday } from './school';
 
 function readAccount({ sql, schoolId, accountId, remember }: Caller): Promise<Account> {
   return remember(['account', accountId], () =>
@@ -20,7 +19,7 @@ function readAccount({ sql, schoolId, accountId, remember }: Caller): Promise<Ac
 
 export async function readProfile(caller: Caller): Promise<Profile> {
   const school = await readSchool(caller);
-  const today = dateAt(school.timeZone, caller.now);
+  const { today } = await schoolToday(caller);
   const students = (await visibleStudents(caller)).flatMap(({ id, name, rollNo, memberships }) => {
     const current = nearestForm(memberships, today);
     if (!current) return [];

@@ -33,7 +33,7 @@ const WHOLE_READS = [
   },
   {
     path: 'timetable',
-    summary: 'Slots, teachers and holidays',
+    summary: 'Slots, teachers, the calendar and changes to lessons',
     body: timetableSchema,
     read: readTimetable,
   },
