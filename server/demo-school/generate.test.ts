@@ -38,7 +38,11 @@ describe('the demo school, on any day', () => {
       for (const student of records.students) {
         const entries = entriesOf(records, student);
         const slots = records.slots.filter(
-          (slot) => slot.className === student.className && slot.weekday === weekdayOf(today),
+          (slot) =>
+            slot.className === student.className &&
+            slot.weekday === weekdayOf(today) &&
+            slot.kind === 'lesson' &&
+            slot.week !== 'A',
         );
         const written = entries.filter((entry) => entry.date === today).length;
         if (slots.length > 0) {
@@ -56,14 +60,38 @@ describe('the demo school, on any day', () => {
       const weekdays = new Map(slots.map((slot) => [slot.id, slot.weekday]));
       const daysOff = new Set(holidays.map(({ date }) => date));
       const misplaced = entries.filter(
-        ({ date, slotId, homeworkDue }) =>
-          date > today ||
+        ({ date, slotId, homeworkDue, test }) =>
+          (date > today && !test) ||
           daysOff.has(date) ||
           daysOff.has(homeworkDue) ||
           (slotId && weekdays.get(slotId) !== weekdayOf(date)),
       );
       expect(misplaced).toEqual([]);
       expect(new Set(entries.map(({ id }) => id)).size).toBe(entries.length);
+    });
+  });
+
+  it('gives the eldest a test, a room change and a cancellation on one coming day', () => {
+    forAnyDemo((records, today) => {
+      const subjectOf = ({ slotId }) => records.slots.find(({ id }) => id === slotId).subject;
+      const [earlier, coming] = entriesOf(records, { className: '8' }).filter(({ test }) => test);
+      expect(earlier.date < today && today < coming.date).toBe(true);
+      expect(subjectOf(earlier)).toBe(subjectOf(coming));
+      expect(records.changes).toMatchObject([
+        { date: coming.date, room: 'Room 7' },
+        { date: coming.date, cancelled: true, note: expect.any(String) },
+      ]);
+      expect(new Set([coming, ...records.changes].map(({ slotId }) => slotId)).size).toBe(3);
+    });
+  });
+
+  it('has work that was set during an absence and is still due', () => {
+    forAnyDemo((records, today) => {
+      const away = records.attendance
+        .filter(({ studentId, status }) => studentId === 'kabir' && status === 'absent')
+        .map(({ date }) => date);
+      const missed = entriesOf(records, { className: '5' }).filter((e) => away.includes(e.date));
+      expect(missed.some(({ homeworkDue }) => homeworkDue > today)).toBe(true);
     });
   });
 
@@ -93,8 +121,23 @@ describe('the demo schools', () => {
     expect(accounts.map(({ email }) => email)).toEqual(Object.keys(DEMO_ACCOUNTS));
   });
 
+  it('keep each topic to one line of a phone', () => {
+    const topics = schools[0].entries.filter(({ slotId }) => slotId).map(({ topic }) => topic);
+    expect(topics.length).toBeGreaterThan(1000);
+    expect(topics.filter((topic) => topic.length > 36)).toEqual([]);
+  });
+
   it('never book a teacher into two rooms at once', () => {
-    const bookings = schools[0].slots.map((s) => `${s.teacherId} ${s.weekday} ${s.period}`);
+    const bookings = schools[0].slots
+      .filter((s) => s.teacherId)
+      .flatMap((s) =>
+        [...(s.week ?? 'AB')].flatMap((week) =>
+          [...new Set([s.period, s.lastPeriod])].map(
+            (period) => `${s.teacherId} ${week} ${s.weekday} ${period}`,
+          ),
+        ),
+      );
+    expect(bookings.length).toBeGreaterThan(150);
     expect(bookings.filter((booking, i) => bookings.indexOf(booking) !== i)).toEqual([]);
   });
 });
