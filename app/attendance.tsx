@@ -9,8 +9,8 @@ import { ChipGroup, type Option } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pending } from '@/components/ui/Pending';
 import type { AttendanceStatus } from '@/core/api/attendance';
+import { useAttendance } from '@/hooks/use-attendance';
 import { useStudent } from '@/hooks/use-family';
-import { useResource } from '@/hooks/use-resource';
 import { space } from '@/src/theme/spacing';
 
 const FILTERS: Option<AttendanceStatus | undefined>[] = [
@@ -22,9 +22,9 @@ const FILTERS: Option<AttendanceStatus | undefined>[] = [
 ];
 
 export function AttendanceScreen(): ReactNode {
-  const { data, error, retry } = useResource(useStudent(), 'attendance');
+  const { data, error, retry } = useAttendance(useStudent());
   const [status, setStatus] = useState<AttendanceStatus>();
-  const records = data?.records ?? [];
+  const records = data?.all ?? [];
 
   return (
     <Screen title="Attendance">
@@ -35,7 +35,7 @@ export function AttendanceScreen(): ReactNode {
           renderRow={(item) => <AttendanceRow record={item} />}
           header={
             <View style={styles.header}>
-              <AttendanceSummary records={records} />
+              <AttendanceSummary records={data.soFar} />
               {records.length > 0 && (
                 <ChipGroup label="Status" options={FILTERS} value={status} onChange={setStatus} />
               )}

@@ -9,19 +9,20 @@ import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
-import { useUnreadCount } from '@/hooks/use-remarks';
+import { useUnread } from '@/hooks/use-unread';
+import { openNewsList, useBanner } from '@/src/state/banner';
 import { radius, row, space } from '@/src/theme/spacing';
 
-type ItemProps = { icon: IconName; label: string; news?: string; onPress: () => void };
+type ItemProps = { icon: IconName; label: string; news?: number; onPress: () => void };
 
-function MenuItem({ icon, label, news, onPress }: ItemProps): ReactNode {
+function MenuItem({ icon, label, news = 0, onPress }: ItemProps): ReactNode {
   return (
     <Card onPress={onPress} style={styles.item}>
       <Icon name={icon} size={22} color="accent" />
       <Text variant="strong" fill>
         {label}
       </Text>
-      {news && <Tag tone="info" label={news} />}
+      {news > 0 && <Tag tone="info" label={`${news} new`} />}
       <Icon name="chevron-forward" size={18} color="muted" />
     </Card>
   );
@@ -29,15 +30,30 @@ function MenuItem({ icon, label, news, onPress }: ItemProps): ReactNode {
 
 export function MoreScreen(): ReactNode {
   const open = useOpen();
-  const unread = useUnreadCount(useStudent());
+  const unread = useUnread(useStudent());
+  const unopened = useBanner((banner) => banner.unopened.length);
   return (
     <Screen title="More">
       <Body>
+        {unopened > 0 && (
+          <MenuItem
+            icon="notifications-outline"
+            label="News"
+            news={unopened}
+            onPress={openNewsList}
+          />
+        )}
         <MenuItem
           icon="chatbox-ellipses-outline"
           label="Remarks"
-          news={unread > 0 ? `${unread} new` : undefined}
+          news={unread.remarks}
           onPress={() => open.more('Remarks')}
+        />
+        <MenuItem
+          icon="mail-outline"
+          label="My requests"
+          news={unread.replies}
+          onPress={() => open.more('Requests')}
         />
         <MenuItem
           icon="create-outline"

@@ -20,6 +20,8 @@ type SignInControls = {
   problem: string | undefined;
 };
 
+type Begun = { signingIn: Promise<SignIn | null>; isFromGoogle: boolean };
+
 export function useSignIn(): SignInControls {
   const endedBy = useAccess((access) => access.endedBy);
   const [attempt, setAttempt] = useState<GoogleAttempt>();
@@ -30,10 +32,10 @@ export function useSignIn(): SignInControls {
 
   const { mutate, isPending, error } = useMutation({
     // Takes a sign-in already begun, so that Google's popup opens within the tap itself.
-    mutationFn: async (signingIn: Promise<SignIn | null>) => {
+    mutationFn: async ({ signingIn, isFromGoogle }: Begun) => {
       useAccess.setState({ endedBy: null });
       const signIn = await signingIn;
-      if (signIn) await startSession(signIn);
+      if (signIn) await startSession(signIn, isFromGoogle);
     },
     onError: (failure) => {
       if (failureCode(failure) === 'school_inactive')
@@ -43,11 +45,12 @@ export function useSignIn(): SignInControls {
 
   const failure = error ?? (endedBy && new Failure(endedBy));
   return {
-    withPassword: (email, password) => mutate(signInWithPassword(email, password)),
+    withPassword: (email, password) =>
+      mutate({ signingIn: signInWithPassword(email, password), isFromGoogle: false }),
     withGoogle:
       attempt &&
       (() => {
-        mutate(signInWithGoogle(attempt));
+        mutate({ signingIn: signInWithGoogle(attempt), isFromGoogle: true });
         setAttempt(undefined);
       }),
     isBusy: isPending,

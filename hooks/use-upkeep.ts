@@ -10,6 +10,7 @@ import { checkFamily, syncQuery } from '@/src/state/sync';
 
 import { useIsOnline } from './use-connection';
 import { useIsInForeground } from './use-foreground';
+import { useToday } from './use-school-time';
 
 const RETRY_MS = 15_000;
 
@@ -31,6 +32,8 @@ function useSyncs(students: LinkedStudent[], isInForeground: boolean): boolean {
 export function useUpkeep(students: LinkedStudent[]): void {
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
+  // A new day can bring a planned class move, or the next school year.
+  const today = useToday();
   const hasDownloaded = useSyncs(students, isInForeground);
 
   useEffect(scheduleBackgroundPoll, []);
@@ -42,7 +45,7 @@ export function useUpkeep(students: LinkedStudent[]): void {
     // The next resume tries again, and events arrive by cursor either way.
     if (installationId) pushChannel.register(installationId).catch(() => {});
     return listenForNews();
-  }, [isInForeground, isOnline]);
+  }, [isInForeground, isOnline, today]);
 
   // By now the user has seen what the notifications would be about.
   useEffect(() => {

@@ -7,6 +7,7 @@ import { SignInScreen } from '@/app/sign-in';
 import { FamilyContext } from '@/hooks/use-family';
 import { useIsInForeground } from '@/hooks/use-foreground';
 import { useHasSettled } from '@/hooks/use-has-settled';
+import { useRevocation } from '@/hooks/use-revocation';
 import { useUpkeep } from '@/hooks/use-upkeep';
 import { runClock } from '@/src/state/clock';
 import { useAccess, useStoredFamily, type Family } from '@/src/state/family';
@@ -43,6 +44,7 @@ function SignedIn({ family }: Props): ReactNode {
 export function SessionGate(): ReactNode {
   const { token, endedBy } = useAccess();
   const family = useStoredFamily((session) => session.family);
+  useRevocation();
   if (!token) return endedBy === 'school_inactive' ? <InactiveSchoolScreen /> : <SignInScreen />;
   return family ? <SignedIn family={family} /> : <LoadingProfileScreen />;
 }

@@ -18,6 +18,10 @@ const AXIS_WIDTH = 38;
 const END_GAP = 6;
 const CARD_INSET = 2 * (GUTTER + 15);
 const ROOM_FOR_A_NAME = 28;
+const LABEL_HEIGHT = 16;
+const SHORTEST_BAR = 4;
+/** A bar under this percentage is too short to read, so its figure stands on it. */
+const LABELLED_BELOW = 5;
 
 type Props = { records: AttendanceRecord[]; threshold: number };
 
@@ -46,12 +50,31 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
           <BarChart
             data={months.map((month) => ({
               value: month.percent,
-              label: monthLabel(month.month, step < ROOM_FOR_A_NAME ? 'MMMMM' : 'MMM'),
+              // The chart's own labels would grow with the phone's text size, and collide.
+              labelComponent: () => (
+                <Text variant="compact" color="muted" centered>
+                  {monthLabel(month.month, step < ROOM_FOR_A_NAME ? 'MMMMM' : 'MMM')}
+                </Text>
+              ),
+              topLabelComponent: () =>
+                month.percent < LABELLED_BELOW && (
+                  <Text
+                    variant="compact"
+                    color={standingTone(month)}
+                  >{`${Math.round(month.percent)}%`}</Text>
+                ),
               frontColor: colors[standingTone(month)],
             }))}
             width={width}
             height={110}
             maxValue={100}
+            minHeight={SHORTEST_BAR}
+            topLabelContainerStyle={{
+              width: ROOM_FOR_A_NAME,
+              left: (barWidth - ROOM_FOR_A_NAME) / 2,
+              height: LABEL_HEIGHT,
+              top: -LABEL_HEIGHT,
+            }}
             noOfSections={2}
             barWidth={barWidth}
             spacing={step - barWidth}
@@ -66,7 +89,7 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
             yAxisLabelSuffix="%"
             yAxisThickness={0}
             yAxisTextStyle={axisText}
-            xAxisLabelTextStyle={axisText}
+            allowFontScaling={false}
             xAxisColor={colors.cardEdge}
             rulesType="solid"
             rulesColor={colors.rule}

@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { StandingTag, standingTone } from '@/components/attendance/StandingTag';
 import { Tag } from '@/components/ui/Tag';
 import { percentLabel, standing } from '@/core/rules/attendance';
+import { useAttendance } from '@/hooks/use-attendance';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
-import { useResource } from '@/hooks/use-resource';
 
 import { Tile } from './Tile';
 
 export function AttendanceTile(): ReactNode {
   const open = useOpen();
   const { school } = useFamily();
-  const { data } = useResource(useStudent(), 'attendance');
-  const result = data && standing(data.records, school.attendanceThreshold);
+  const { data } = useAttendance(useStudent());
+  const result = data && standing(data.soFar, school.attendanceThreshold);
   return (
     <Tile
       label="Attendance"

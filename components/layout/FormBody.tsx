@@ -6,10 +6,17 @@ import { column, GUTTER, space } from '@/src/theme/spacing';
 
 import { bodyStyles } from './Body';
 
-type Props = { footer: ReactNode; children: ReactNode };
+type Props = {
+  /** Stands above the fields, and is scrolled to when it appears. */
+  lead?: ReactNode;
+  footer?: ReactNode;
+  /** For a conversation: opens at the end, and returns there when something is added. */
+  followsEnd?: boolean;
+  children: ReactNode;
+};
 
 /** Scrolling fields over a button that stays in view. Put it in a `KeyboardSpace`. */
-export function FormBody({ footer, children }: Props): ReactNode {
+export function FormBody({ lead, footer, followsEnd, children }: Props): ReactNode {
   const { scroller, reveal } = useReveal();
 
   // The keyboard leaves little room, so the field being typed in goes to the top of it.
@@ -25,11 +32,13 @@ export function FormBody({ footer, children }: Props): ReactNode {
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => followsEnd && scroller.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={bodyStyles.content}
       >
+        {lead && <View ref={reveal}>{lead}</View>}
         {children}
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </>
   );
 }

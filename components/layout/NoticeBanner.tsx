@@ -2,58 +2,73 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar } from '@/components/students/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Sheet } from '@/components/ui/Sheet';
 import { noticeText } from '@/core/rules/notices';
-import { joined } from '@/core/text/text';
 import { useFamily } from '@/hooks/use-family';
-import { dismissBanner, useBanner } from '@/src/state/banner';
-import { pushChannel } from '@/src/state/news';
-import { row, space } from '@/src/theme/spacing';
+import { dismissBanner, forgetNotices, openNewsList, useBanner } from '@/src/state/banner';
+import { radius, space } from '@/src/theme/spacing';
 
 import { Floating } from './Floating';
+import { NoticeRow } from './NoticeRow';
 
-/** News that arrives while the app is open. */
+/** News that arrives while the app is open: the latest in a banner, and all of it in a sheet. */
 export function NoticeBanner(): ReactNode {
-  const notices = useBanner((banner) => banner.notices);
+  const { unopened, shown, isListOpen } = useBanner();
   const { students } = useFamily();
   const insets = useSafeAreaInsets();
-  const notice = notices.at(-1);
-  const student = students.find(({ id }) => id === notice?.studentId);
-  if (!notice || !student) return null;
+  const news = (isListOpen ? unopened : shown)
+    .flatMap((notice) =>
+      students.filter(({ id }) => id === notice.studentId).map((student) => ({ notice, student })),
+    )
+    .reverse();
+  const [latest] = news;
+  if (!latest) return null;
 
-  const { title, body } = noticeText(notice, student.shortName);
-  const open = (): void => {
-    dismissBanner();
-    pushChannel.tap(notice);
-  };
+  if (isListOpen) {
+    return (
+      <Sheet
+        eyebrow="Not opened yet"
+        title="News"
+        onClose={dismissBanner}
+        footer={<Button kind="secondary" label="Clear" onPress={() => forgetNotices(() => true)} />}
+      >
+        {news.map((item) => (
+          <Card key={item.notice.id} style={styles.card}>
+            <NoticeRow {...item} color="text" />
+          </Card>
+        ))}
+      </Sheet>
+    );
+  }
   return (
     <Floating
-      key={notice.id}
-      spoken={title}
+      key={latest.notice.id}
+      spoken={noticeText(latest.notice, latest.student.shortName).title}
       lifetimeMs={8000}
       onExpire={dismissBanner}
       place={{ top: insets.top + space.sm }}
     >
-      <Touchable onPress={open} style={styles.notice}>
-        <Avatar student={student} size={36} />
-        <View style={styles.words}>
-          <Text variant="strong" color="onLead">
-            {title}
-          </Text>
-          <Text variant="small" color="onLead">
-            {joined([body, notices.length > 1 && `${notices.length - 1} more`])}
-          </Text>
-        </View>
-      </Touchable>
+      <View style={styles.news}>
+        <NoticeRow {...latest} color="onLead" />
+        {news.length > 1 && (
+          <Button
+            small
+            label={`${news.length - 1} more`}
+            onPress={openNewsList}
+            style={styles.more}
+          />
+        )}
+      </View>
       <IconButton icon="close" label="Dismiss" onPress={dismissBanner} />
     </Floating>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { ...row, flex: 1, gap: space.md, paddingVertical: space.sm },
-  words: { flex: 1 },
+  news: { flex: 1 },
+  more: { alignSelf: 'flex-start', marginBottom: space.sm },
+  card: { paddingVertical: space.xs, borderRadius: radius.row },
 });

@@ -3,9 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { tabRole } from '@/components/ui/tab-role';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TabParams } from '@/hooks/routes';
+import { useActiveStudent } from '@/hooks/use-family';
+import { useUnread } from '@/hooks/use-unread';
 import { column, radius } from '@/src/theme/spacing';
 import { themedStyles } from '@/src/theme/themed-styles';
 
@@ -17,13 +20,18 @@ const TABS = {
   MoreTab: { label: 'More', icon: 'ellipsis-horizontal-circle' },
 } as const;
 
+const NEWS_ID = 'unread-news';
+
 type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
   name: keyof TabParams;
   routeKey: string;
+  index: number;
   isSelected: boolean;
+  /** What is unread behind the tab, in words. */
+  news?: string;
 };
 
-function Tab({ navigation, name, routeKey, isSelected }: TabProps): ReactNode {
+function Tab({ navigation, name, routeKey, index, isSelected, news }: TabProps): ReactNode {
   const styles = useStyles();
   const { label, icon } = TABS[name];
   const press = (): void => {
@@ -32,13 +40,21 @@ function Tab({ navigation, name, routeKey, isSelected }: TabProps): ReactNode {
     if (!isSelected) navigation.navigate(name);
   };
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={press} style={styles.tab}>
+    <Touchable
+      {...tabRole(index, Object.keys(TABS).length, news)}
+      aria-label={label}
+      aria-describedby={news && NEWS_ID}
+      aria-selected={isSelected}
+      onPress={press}
+      style={styles.tab}
+    >
       <View style={[styles.pill, isSelected && styles.selected]}>
         <Icon
           name={isSelected ? icon : `${icon}-outline`}
           size={21}
           color={isSelected ? 'onPrimary' : 'muted'}
         />
+        {news && <View id={NEWS_ID} aria-hidden aria-label={news} style={styles.dot} />}
       </View>
       <Text variant="compact" color={isSelected ? 'text' : 'muted'} style={styles.label}>
         {label}
@@ -47,20 +63,28 @@ function Tab({ navigation, name, routeKey, isSelected }: TabProps): ReactNode {
   );
 }
 
+function MoreTab(props: TabProps): ReactNode {
+  return <Tab {...props} news={useUnread(useActiveStudent()).label || undefined} />;
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => (
-          <Tab
-            key={key}
-            navigation={navigation}
-            name={name as keyof TabParams}
-            routeKey={key}
-            isSelected={index === state.index}
-          />
-        ))}
+        {state.routes.map(({ key, name }, index) => {
+          const Item = name === 'MoreTab' ? MoreTab : Tab;
+          return (
+            <Item
+              key={key}
+              navigation={navigation}
+              name={name as keyof TabParams}
+              routeKey={key}
+              index={index}
+              isSelected={index === state.index}
+            />
+          );
+        })}
       </View>
     </View>
   );
@@ -78,5 +102,16 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.primary },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    right: 10,
+    width: 13,
+    height: 13,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.bad,
+  },
   label: { letterSpacing: -0.2 },
 }));

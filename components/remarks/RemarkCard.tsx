@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Rule } from '@/components/ui/Rule';
 import { Text } from '@/components/ui/Text';
+import { UnreadMark } from '@/components/ui/UnreadMark';
 import type { Remark } from '@/core/api/remarks';
 import { useStudent } from '@/hooks/use-family';
 import { useOpen } from '@/hooks/use-open';
@@ -27,12 +27,13 @@ export function RemarkCard({ remark }: Props): ReactNode {
     >
       <Row spread>
         <CategoryTag remark={remark} />
-        <Row>
-          {isUnread && <Icon name="ellipse" size={10} color="accent" />}
-          <Text variant="captionStrong" color={isUnread ? 'accent' : 'muted'}>
-            {isUnread ? 'Unread' : 'Read'}
+        {isUnread ? (
+          <UnreadMark label="Unread" />
+        ) : (
+          <Text variant="captionStrong" color="muted">
+            Read
           </Text>
-        </Row>
+        )}
       </Row>
       <Text numberOfLines={3}>{remark.text}</Text>
       <Rule />

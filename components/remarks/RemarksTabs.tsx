@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { tabRole } from '@/components/ui/tab-role';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { themedStyles } from '@/src/theme/themed-styles';
@@ -18,10 +19,10 @@ export function RemarksTabs({ open }: Props): ReactNode {
   const navigation = useNavigation();
   return (
     <View role="tablist" style={styles.tabs}>
-      {TABS.map(([screen, label]) => (
+      {TABS.map(([screen, label], index) => (
         <Touchable
           key={screen}
-          role="tab"
+          {...tabRole(index, TABS.length)}
           aria-selected={screen === open}
           onPress={() => navigation.dispatch(StackActions.popTo(screen))}
           style={[styles.tab, screen === open && styles.selected]}

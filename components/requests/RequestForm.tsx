@@ -12,9 +12,11 @@ import type { RecipientType } from '@/core/api/requests';
 import { characterCount, MESSAGE_MAX, requestProblems, SUBJECT_MAX } from '@/core/rules/requests';
 import { useStudent } from '@/hooks/use-family';
 import { useDraft } from '@/hooks/use-requests';
+import { useResource } from '@/hooks/use-resource';
 import { useTeachers } from '@/hooks/use-teachers';
 import { space } from '@/src/theme/spacing';
 
+import { ArrivedNote } from './ArrivedNote';
 import { SendButton } from './SendButton';
 import { TeacherPicker } from './TeacherPicker';
 
@@ -29,6 +31,8 @@ export function RequestForm({ onSent }: Props): ReactNode {
   const student = useStudent();
   const { data: teachers, error, retry } = useTeachers(student);
   const { draft, edit, send, isSending } = useDraft(student);
+  const requests = useResource(student, 'requests').data?.requests;
+  const arrived = requests?.find(({ id }) => id === draft.arrivedIn);
   const [hasTried, setHasTried] = useState(false);
 
   // A draft can outlast its teacher's time with the class.
@@ -39,11 +43,21 @@ export function RequestForm({ onSent }: Props): ReactNode {
   const submit = (): void => {
     const isValid = Object.keys(problems).length === 0;
     setHasTried(!isValid);
-    if (isValid) send(onSent);
+    if (isValid) send((isAllSent) => isAllSent && onSent());
   };
 
   return (
-    <FormBody footer={<SendButton label="Submit" busy={isSending} onPress={submit} />}>
+    <FormBody
+      lead={arrived && <ArrivedNote draft={draft} arrived={arrived} />}
+      footer={
+        <SendButton
+          label={arrived ? 'Send as a new request' : 'Submit'}
+          kind={arrived && 'secondary'}
+          busy={isSending}
+          onPress={submit}
+        />
+      }
+    >
       <Card style={styles.card}>
         <Label>Write to</Label>
         <ChipGroup

@@ -29,6 +29,7 @@ export function RequestThread({ request, onDeleted }: Props): ReactNode {
 
   return (
     <FormBody
+      followsEnd
       footer={
         isClosed ? (
           <Note tone="info" icon="lock-closed-outline">
@@ -47,6 +48,9 @@ export function RequestThread({ request, onDeleted }: Props): ReactNode {
         <Row centered>
           <DeleteRequestButton request={request} onDeleted={onDeleted} />
         </Row>
+      )}
+      {draft.arrivedIn && draft.message !== '' && (
+        <Note tone="info">Your first version arrived. Your edit below is not sent yet.</Note>
       )}
       {/* Words written before the school closed the request can still be copied out. */}
       {(!isClosed || draft.message !== '') && (

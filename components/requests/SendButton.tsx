@@ -5,9 +5,9 @@ import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/use-connection';
 import { useStudent } from '@/hooks/use-family';
 
-type Props = { label: string; busy: boolean; onPress: () => void };
+type Props = { label: string; kind?: 'secondary'; busy: boolean; onPress: () => void };
 
-export function SendButton({ label, busy, onPress }: Props): ReactNode {
+export function SendButton(props: Props): ReactNode {
   const isOffline = useIsOffline(useStudent());
   return (
     <>
@@ -16,7 +16,7 @@ export function SendButton({ label, busy, onPress }: Props): ReactNode {
           Sending needs a connection. Your draft is kept.
         </Text>
       )}
-      <Button label={label} busy={busy} disabled={isOffline} onPress={onPress} />
+      <Button {...props} disabled={isOffline} />
     </>
   );
 }

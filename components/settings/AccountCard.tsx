@@ -8,13 +8,13 @@ import { Label } from '@/components/ui/Label';
 import { Text } from '@/components/ui/Text';
 import { capitalised } from '@/core/text/text';
 import { useFamily } from '@/hooks/use-family';
-import { hasWriting, useDrafts } from '@/src/state/drafts';
+import { isWritten, useDrafts } from '@/src/state/drafts';
 import { signOut } from '@/src/state/session';
 import { space } from '@/src/theme/spacing';
 
 export function AccountCard(): ReactNode {
   const { account, school } = useFamily();
-  const hasDrafts = useDrafts((drafts) => hasWriting(drafts, account));
+  const hasDrafts = useDrafts((drafts) => Object.values(drafts).some(isWritten));
   const [isConfirming, setIsConfirming] = useState(false);
   const leave = (): void => void signOut();
 

@@ -6,18 +6,25 @@ import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
 import { Note } from '@/components/ui/Note';
 import { Toggle } from '@/components/ui/Toggle';
+import { useFamily } from '@/hooks/use-family';
 import { useIsInForeground } from '@/hooks/use-foreground';
 import { notificationsAreBlocked } from '@/src/services/notifications';
-import { setNotify, usePreferences } from '@/src/state/preferences';
+import {
+  changeSettings,
+  settingsOf,
+  useNotificationSettings,
+} from '@/src/state/notification-settings';
 
 const KINDS = [
   ['remark', 'New remarks'],
   ['reply', 'Replies to requests'],
   ['homework', 'New homework'],
+  ['timetable', 'Timetable changes'],
 ] as const;
 
 export function NotificationsCard(): ReactNode {
-  const notify = usePreferences((preferences) => preferences.notify);
+  const { account } = useFamily();
+  const settings = useNotificationSettings((all) => settingsOf(all, account));
   const isInForeground = useIsInForeground();
   const [isBlocked, setIsBlocked] = useState(false);
 
@@ -33,8 +40,8 @@ export function NotificationsCard(): ReactNode {
         <Toggle
           key={kind}
           label={label}
-          isOn={notify[kind]}
-          onChange={(isOn) => setNotify(kind, isOn)}
+          isOn={settings[kind]}
+          onChange={(isOn) => changeSettings(account, { [kind]: isOn })}
         />
       ))}
       {isBlocked && (

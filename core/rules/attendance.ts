@@ -1,5 +1,5 @@
 import type { AttendanceRecord, AttendanceStatus } from '@/core/api/attendance';
-import type { Month } from '@/core/api/common';
+import type { Month, SchoolDate } from '@/core/api/common';
 import { monthOf } from '@/core/schedule/calendar';
 import { distinct } from '@/core/text/text';
 
@@ -38,4 +38,9 @@ export function monthlyStanding(records: AttendanceRecord[], threshold: number):
     const result = standing(days, threshold);
     return result ? [{ month, ...result }] : [];
   });
+}
+
+/** A record dated after today is a plan, and counts from its day. */
+export function isPlanned({ date }: AttendanceRecord, today: SchoolDate): boolean {
+  return date > today;
 }

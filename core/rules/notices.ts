@@ -17,3 +17,23 @@ export function noticeText(notice: Notice, childName: string): NoticeText {
       return { title: `Timetable change for ${childName}`, body: 'Tap to see the day.' };
   }
 }
+
+export type NoticeToggle = Exclude<Notice['kind'], 'test'>;
+
+export function toggleOf({ kind }: Notice): NoticeToggle {
+  return kind === 'test' ? 'homework' : kind;
+}
+
+/** Notices with one key say the same and open the same page, as both halves of a double do. */
+export function noticeKey(notice: Notice): string {
+  const { kind, studentId } = notice;
+  if (kind === 'timetable') return notice.id;
+  const about = 'date' in notice ? [notice.date, notice.subject ?? notice.itemId] : notice.itemId;
+  return JSON.stringify([kind, studentId, about]);
+}
+
+/** The latest notice of each key, in their order. */
+export function withoutRepeats(notices: Notice[]): Notice[] {
+  const latest = new Set(new Map(notices.map((notice) => [noticeKey(notice), notice])).values());
+  return notices.filter((notice) => latest.has(notice));
+}

@@ -1,4 +1,5 @@
 import type { NewRequest, RemarkRequest } from '@/core/api/requests';
+import { joined } from '@/core/text/text';
 
 export const SUBJECT_MAX = 80;
 const MESSAGE_MIN = 10;
@@ -44,6 +45,28 @@ export function requestProblems(request: NewRequest): RequestProblems {
       : followUpProblem(request.message);
   if (messageProblem) problems.message = messageProblem;
   return problems;
+}
+
+/** What is still to send of a text once `sent` has arrived: what was added, or all of it if edited. */
+export function unsentPart(text: string, sent: string): string {
+  if (!text.trimStart().startsWith(sent)) return text;
+  const added = text.trimStart().slice(sent.length);
+  const mendsLastWord = /^\S/.test(added) && !/[.!?]$/.test(sent);
+  return mendsLastWord ? text : added.trimStart();
+}
+
+type Addressed = Pick<NewRequest, 'recipientType' | 'teacherId'>;
+
+export function isSameRecipient(a: Addressed, b: Addressed): boolean {
+  return (
+    a.recipientType === b.recipientType &&
+    (a.recipientType === 'admin' || a.teacherId === b.teacherId)
+  );
+}
+
+/** A draft's unsent edit of a request that has arrived, worded as a follow-up to it. */
+export function editAsFollowUp({ subject, message }: NewRequest, arrived: RemarkRequest): string {
+  return joined([subject.trim() !== arrived.subject && subject.trim(), message.trim()], '\n');
 }
 
 type Thread = Pick<RemarkRequest, 'status'> & { messages: { senderType: 'user' | 'staff' }[] };

@@ -11,6 +11,7 @@ export function newDevice() {
     permission: 'undetermined',
     answerToPermission: 'granted',
     shown: [],
+    scheduled: new Map(),
     launchTap: null,
     launchUrl: null,
     tapListeners: new Set(),

@@ -52,7 +52,15 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ status: globalThis.device.permission }),
   requestPermissionsAsync: async () =>
     (globalThis.device.permission = globalThis.device.answerToPermission),
-  scheduleNotificationAsync: async (request) => globalThis.device.shown.push(request),
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  async scheduleNotificationAsync(request) {
+    const { device } = globalThis;
+    if (request.trigger.date) return device.scheduled.set(request.identifier, request);
+    const others = device.shown.filter(({ identifier }) => identifier !== request.identifier);
+    device.shown = [...others, request];
+  },
+  getAllScheduledNotificationsAsync: async () => [...globalThis.device.scheduled.values()],
+  cancelScheduledNotificationAsync: async (id) => globalThis.device.scheduled.delete(id),
   dismissAllNotificationsAsync: async () => (globalThis.device.shown = []),
   getLastNotificationResponse: () => globalThis.device.launchTap,
   clearLastNotificationResponse: () => (globalThis.device.launchTap = null),
@@ -79,7 +87,7 @@ jest.mock('expo-crypto', () => {
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },
     getRandomValues: (bytes) => randomFillSync(bytes),
-    digestStringAsync: async (algorithm, text, { encoding }) =>
+    digestStringAsync: async (algorithm, text, { encoding = 'hex' } = {}) =>
       createHash(algorithm).update(text).digest(encoding),
   };
 });

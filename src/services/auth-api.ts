@@ -13,3 +13,11 @@ export function fetchProfile(): Promise<Profile> {
 export function revokeSession(): Promise<void> {
   return call({ method: 'POST', url: '/auth/sign-out' });
 }
+
+export function revokeByHash(tokenHash: string): Promise<void> {
+  return call({ method: 'POST', url: '/auth/revoke', data: { tokenHash } });
+}
+
+export function changePassword(data: { current: string; next: string }): Promise<void> {
+  return call({ method: 'POST', url: '/auth/password/change', data });
+}

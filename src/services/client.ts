@@ -35,20 +35,19 @@ export async function call<Answer>(
 ): Promise<Answer> {
   const token = session?.token();
   client ??= create({ baseURL: serverAddress, timeout: READ_TIMEOUT_MS });
-  try {
-    const { data } = await client.request<Answer>({
+  const outcome = await client
+    .request<Answer>({
       ...config,
       headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
-    });
+    })
     // A Wi-Fi login page answers 200 to anything.
-    if (typeof data === 'string' && data !== '') throw new Error('The answer is not JSON.');
-    return data;
-  } catch (error) {
-    const failure = toFailure(error);
-    // A late refusal of an earlier session says nothing about this one.
-    if (token && token === session?.token()) session.onFailure(failure, studentId);
-    throw failure;
-  }
+    .then(({ data }) => (typeof data === 'string' && data ? new Failure('unreachable') : data))
+    .catch(toFailure);
+  // What comes late for a session that has ended must not reach the next one.
+  if (token && token !== session?.token()) throw new Failure('unauthenticated');
+  if (!(outcome instanceof Failure)) return outcome;
+  if (token) session?.onFailure(outcome, studentId);
+  throw outcome;
 }
 
 /** Builds a path in which each id stays one segment, whatever it holds. */

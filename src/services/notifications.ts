@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import type { Notice } from '@/core/api/events';
-import type { NoticeText } from '@/core/rules/notices';
+import { noticeKey, type NoticeText } from '@/core/rules/notices';
 
 // Local notifications only. Asking this library for a push token would bring in a vendor.
 
@@ -14,7 +14,7 @@ export async function notificationsAreBlocked(): Promise<boolean> {
 export async function askToNotify(): Promise<void> {
   // Android shows its prompt only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Remarks, replies and homework',
+    name: 'School news and reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
   await Notifications.requestPermissionsAsync();
@@ -22,6 +22,8 @@ export async function askToNotify(): Promise<void> {
 
 export async function showNotification(notice: Notice, text: NoticeText): Promise<void> {
   await Notifications.scheduleNotificationAsync({
+    // It takes the place of an earlier one that says the same.
+    identifier: noticeKey(notice),
     content: { ...text, data: notice },
     trigger: { channelId: CHANNEL_ID },
   });

@@ -1,5 +1,10 @@
+import { onChangeInOtherTab } from './other-tabs';
+
 // A browser has no keychain. The server's content security policy keeps other scripts out.
 const KEY = 'access-token';
+
+// Signing out in one tab leaves no other showing the children.
+onChangeInOtherTab(KEY, (before) => before && location.replace('/'));
 
 export async function readToken(): Promise<string | null> {
   return localStorage.getItem(KEY);

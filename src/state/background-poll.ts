@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
 import type { SchoolEvent } from '@/core/api/events';
-import { noticeText } from '@/core/rules/notices';
+import { noticeText, withoutRepeats } from '@/core/rules/notices';
 import { showNotification } from '@/src/services/notifications';
 import { takeEvents } from '@/src/services/push-channel';
 
@@ -22,7 +22,7 @@ async function pollOnce(): Promise<void> {
   let page: SchoolEvent[];
   do {
     page = await takeEvents(eventCursor, 0);
-    for (const notice of page.filter(isWorthTelling)) {
+    for (const notice of withoutRepeats(page.filter(isWorthTelling))) {
       const student = studentOf(notice);
       if (student) await showNotification(notice, noticeText(notice, student.shortName));
     }

@@ -82,3 +82,8 @@ export function eraseCache(isUnwanted: ScopeTest): Promise<void> {
   });
   return eraseStoredCache(isUnwanted);
 }
+
+export function eraseCached(queryKey: StudentKey): Promise<void> {
+  queryClient.removeQueries({ queryKey });
+  return removeKeys((storageKey) => storageKey === toStorageKey(queryKey));
+}

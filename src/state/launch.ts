@@ -12,8 +12,10 @@ import { useDrafts } from './drafts';
 import { isLinked, linkedStudents, NO_FAMILY, useAccess, useStoredFamily } from './family';
 import { useMarks } from './marks';
 import { migrateCache } from './migrations/cache';
+import { claimEarlierToggles, useNotificationSettings } from './notification-settings';
 import { usePreferences } from './preferences';
 import { useUnsentReads } from './reads';
+import { useRevocations } from './revocations';
 import { handleFailure } from './session';
 import { followCache } from './years';
 
@@ -40,8 +42,17 @@ async function restore(): Promise<void> {
   connectClient({ token: () => useAccess.getState().token, onFailure: handleFailure });
   onlineManager.setEventListener(watchConnection);
   followCache();
-  const stores = [usePreferences, useStoredFamily, useMarks, useDrafts, useUnsentReads];
+  const stores = [
+    usePreferences,
+    useStoredFamily,
+    useMarks,
+    useDrafts,
+    useUnsentReads,
+    useNotificationSettings,
+    useRevocations,
+  ];
   await Promise.all(stores.map((store) => store.persist.rehydrate()));
+  claimEarlierToggles();
   // Storage that cannot be read costs the offline copy, never the launch.
   await restoreSession().catch(console.warn);
   persistCache(isLinked);

@@ -1,4 +1,5 @@
 import type { Notice, SchoolEvent } from '@/core/api/events';
+import { toggleOf } from '@/core/rules/notices';
 import { isInHiddenCourse, studentSchedule } from '@/core/schedule/courses';
 import { distinct } from '@/core/text/text';
 import { EventLogChannel, type EventCursor } from '@/src/services/push-channel';
@@ -6,7 +7,7 @@ import { EventLogChannel, type EventCursor } from '@/src/services/push-channel';
 import { showBanner } from './banner';
 import { linkedStudents, useStoredFamily, type LinkedStudent } from './family';
 import { marksOf, useMarks } from './marks';
-import { usePreferences } from './preferences';
+import { settingsOf, useNotificationSettings } from './notification-settings';
 import { refreshFamily, refreshStudent } from './sync';
 import { useYears, yearOf } from './years';
 
@@ -26,17 +27,20 @@ export function studentOf({ studentId }: SchoolEvent): LinkedStudent | undefined
   return linkedStudents().find(({ id }) => id === studentId);
 }
 
-/** False for silent events, kinds that are switched off, and homework in a hidden course. */
+/** False for silent events, kinds that are switched off, and what concerns only hidden courses. */
 export function isWorthTelling(event: SchoolEvent): event is Notice {
   const student = studentOf(event);
-  if (event.kind === 'changed' || !student) return false;
-  if (!usePreferences.getState().notify[event.kind]) return false;
+  const { family } = useStoredFamily.getState();
+  if (event.kind === 'changed' || !student || !family) return false;
+  if (!settingsOf(useNotificationSettings.getState(), family.account)[toggleOf(event)])
+    return false;
 
-  const school = useStoredFamily.getState().family?.school;
   const { timetable } = yearOf(useYears.getState(), student);
-  if (event.kind !== 'homework' || !school || !timetable) return true;
+  if (event.kind === 'remark' || event.kind === 'reply' || !timetable) return true;
   const { choices } = marksOf(useMarks.getState(), student);
-  return !isInHiddenCourse(studentSchedule(school, timetable, choices), event);
+  const schedule = studentSchedule(family.school, timetable, choices);
+  const lessons = event.kind === 'timetable' ? event.lessons : [event];
+  return lessons.some((lesson) => !isInHiddenCourse(schedule, lesson));
 }
 
 /** Refreshes what the events concern, each student once. */

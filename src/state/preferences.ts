@@ -1,27 +1,28 @@
-import type { Notice } from '@/core/api/events';
+import type { NoticeToggle } from '@/core/rules/notices';
 import type { ThemeMode } from '@/src/theme/theme';
 
+import { preferencesFrom1 } from './migrations/stores';
 import { stored } from './stored';
 
 type Preferences = {
   theme: ThemeMode;
-  notify: Record<Notice['kind'], boolean>;
   activeStudentId: string | null;
   hasAskedToNotify: boolean;
   /** A random id of this installation. Null until the first launch has run. */
   installationId: string | null;
+  /** Format 1 kept one set of toggles for the phone. They wait here for their account. */
+  earlierToggles?: Partial<Record<NoticeToggle, boolean>>;
 };
 
 export const usePreferences = stored<Preferences>(
   'preferences',
   {
     theme: 'system',
-    notify: { remark: true, reply: true, homework: true, test: true, timetable: true },
     activeStudentId: null,
     hasAskedToNotify: false,
     installationId: null,
   },
-  { version: 1, isPerTab: true },
+  { version: 2, migrate: preferencesFrom1, isPerTab: true },
 );
 
 export function chooseTheme(theme: ThemeMode): void {
@@ -30,8 +31,4 @@ export function chooseTheme(theme: ThemeMode): void {
 
 export function chooseStudent(activeStudentId: string | null): void {
   usePreferences.setState({ activeStudentId });
-}
-
-export function setNotify(kind: Notice['kind'], isOn: boolean): void {
-  usePreferences.setState(({ notify }) => ({ notify: { ...notify, [kind]: isOn } }));
 }

@@ -4,11 +4,14 @@ import type { Profile } from '@/core/api/profile';
 import { toSiblings } from '@/core/rules/siblings';
 import { fetchProfile } from '@/src/services/auth-api';
 
-import { eraseCache, eraseStoredCache } from './cache-storage';
-import { isLinked, useAccess, useStoredFamily } from './family';
+import { forgetNotices } from './banner';
+import { eraseCache } from './cache-storage';
+import { useDrafts } from './drafts';
+import { eraseUnlinked, isLinked, useStoredFamily } from './family';
 import { chooseStudent, usePreferences } from './preferences';
 import { queryClient } from './query-client';
-import { accountKey, isStudentKey } from './scope';
+import { useUnsentReads } from './reads';
+import { accountKey } from './scope';
 import { showToast } from './toasts';
 
 // Left out even if the profile still lists them, or a refusal and a reload would chase each other.
@@ -28,30 +31,27 @@ export function acceptProfile({ account, school, students }: Profile): void {
     school,
     students: siblings.map((sibling) => ({ ...sibling, account: accountKey(account) })),
   });
-  if (family === before) return;
-  useStoredFamily.setState({ family });
+  if (family !== before) useStoredFamily.setState({ family });
+  eraseUnlinked(useDrafts);
+  eraseUnlinked(useUnsentReads);
 
   // Pinning the choice keeps a child who is linked later from taking over the screen.
   const { activeStudentId } = usePreferences.getState();
   if (!allowed.some(({ id }) => id === activeStudentId)) chooseStudent(allowed[0]?.id ?? null);
 
-  if (before?.students.some((student) => !isLinked(student))) {
-    showToast('Access denied');
-    eraseCache((scope) => !isLinked(scope)).catch(console.warn);
-  }
-  if (before && before.school.academicYearStart !== school.academicYearStart) {
-    // Last year's attendance and homework must not pass for this year's.
-    void queryClient.resetQueries({ predicate: ({ queryKey }) => isStudentKey(queryKey) });
-    eraseStoredCache(() => true).catch(console.warn);
-  }
+  const lost = before?.students.filter((student) => !isLinked(student)) ?? [];
+  if (lost.length === 0) return;
+  showToast(
+    `Access denied: this account is no longer linked to ${lost.map(({ name }) => name).join(', ')}.`,
+  );
+  forgetNotices(({ studentId }) => lost.some(({ id }) => id === studentId));
+  eraseCache((scope) => !isLinked(scope)).catch(console.warn);
 }
 
 export const profileQuery = {
   queryKey: ['profile'],
   queryFn: async (): Promise<null> => {
-    const { token } = useAccess.getState();
-    const profile = await fetchProfile();
-    if (token === useAccess.getState().token) acceptProfile(profile);
+    acceptProfile(await fetchProfile());
     return null;
   },
   staleTime: 0,

@@ -2,6 +2,7 @@ import { failureCode } from '@/src/services/failure';
 import { sendReplyRead } from '@/src/services/requests-api';
 import { sendRemarkRead } from '@/src/services/student-api';
 
+import { forgetNotices } from './banner';
 import { readsFrom1 } from './migrations/stores';
 import { amendResource } from './query-client';
 import { scopeKey, type Scope } from './scope';
@@ -27,6 +28,7 @@ function unsentReads(scope: Scope): Read[] {
 
 export function noteRead(scope: Scope, read: Read): void {
   useUnsentReads.setState({ [scopeKey(scope)]: [...unsentReads(scope), read] });
+  forgetNotices((notice) => notice.kind === read.kind && notice.itemId === read.itemId);
 }
 
 function markCached(scope: Scope, { kind, itemId, seen }: Read): Promise<void> {

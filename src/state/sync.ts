@@ -1,6 +1,6 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
-import type { Month } from '@/core/api/common';
+import type { Month, SchoolDate } from '@/core/api/common';
 import type { DiaryEntries } from '@/core/api/diary';
 import { monthOf, monthsApart, monthsOfYear } from '@/core/schedule/calendar';
 import { schoolTime } from '@/core/schedule/clock';
@@ -9,8 +9,9 @@ import { failureCode } from '@/src/services/failure';
 import { fetchVersions, monthResource, type Resource } from '@/src/services/student-api';
 
 import { CHECKED_AT } from './cache-format';
+import { eraseCached } from './cache-storage';
 import { isLinked, linkedStudents, useStoredFamily } from './family';
-import { forgetDenials, reloadProfile } from './profile';
+import { forgetDenials, profileQuery, reloadProfile } from './profile';
 import { queryClient, resourceQuery } from './query-client';
 import { sendUnsentReads } from './reads';
 import { studentKey, type Scope } from './scope';
@@ -29,14 +30,26 @@ async function bringUpTo(scope: Scope, name: Resource, version: string): Promise
   if (isLinked(scope)) await queryClient.fetchQuery({ ...query, staleTime: 0 });
 }
 
-function monthsNearestFirst(scope: Scope): Month[] {
+function yearsMonths(): Month[] {
   const school = useStoredFamily.getState().family?.school;
-  if (!school) return [];
-  const current = monthOf(schoolTime(Date.now(), school.utcOffsets).date);
-  const held = yearOf(useYears.getState(), scope).months.keys();
-  return distinct([...monthsOfYear(school), ...held]).sort(
-    (a, b) => monthsApart(a, current) - monthsApart(b, current),
-  );
+  return school ? monthsOfYear(school) : [];
+}
+
+function today(): SchoolDate {
+  return schoolTime(Date.now(), useStoredFamily.getState().family?.school.utcOffsets ?? []).date;
+}
+
+/** Of the months with no entries, the year's own are held as empty and the others are let go. */
+async function clearMonthsExcept(scope: Scope, withEntries: Month[]): Promise<void> {
+  const inYear = yearsMonths();
+  const held = yearOf(useYears.getState(), scope).months;
+  const clear = async (month: Month): Promise<void> => {
+    const key = studentKey(scope, monthResource(month));
+    if (!inYear.includes(month)) await eraseCached(key);
+    else if (held.get(month)?.length !== 0) queryClient.setQueryData(key, EMPTY_MONTH);
+  };
+  const months = distinct([...inYear, ...held.keys()]);
+  await Promise.all(months.filter((month) => !withEntries.includes(month)).map(clear));
 }
 
 /** Asks what changed and fetches only that. Resolves to the time as of which all is current. */
@@ -51,14 +64,17 @@ async function syncStudent(scope: Scope, signal: AbortSignal): Promise<number> {
   await sendUnsentReads(scope, signal).catch(note);
   const checkedAt = Date.now();
   const versions = await fetchVersions(scope.id);
-  if (signal.aborted) return checkedAt;
+  // No event tells of the next year taking over.
+  const yearsEnd = useStoredFamily.getState().family?.school.academicYearEnd;
+  if (yearsEnd && today() > yearsEnd) await queryClient.prefetchQuery(profileQuery);
+  if (signal.aborted || !isLinked(scope)) return checkedAt;
 
-  const months = monthsNearestFirst(scope);
-  for (const month of months.filter((month) => !versions.months[month])) {
-    const key = studentKey(scope, monthResource(month));
-    const held = queryClient.getQueryData<DiaryEntries>(key);
-    if (held?.entries.length !== 0) queryClient.setQueryData(key, EMPTY_MONTH);
-  }
+  // They include last year's months that hold homework due in this one.
+  const current = monthOf(today());
+  const months = Object.keys(versions.months).sort(
+    (a, b) => monthsApart(a, current) - monthsApart(b, current),
+  );
+  await clearMonthsExcept(scope, months);
   await Promise.all(
     WHOLE_RESOURCES.map((name) => bringUpTo(scope, name, versions[name]).catch(note)),
   );
@@ -94,7 +110,11 @@ export async function refreshStudent(scope: Scope): Promise<void> {
 
 async function reloadFamily(sync: (scope: Scope) => Promise<void>): Promise<void> {
   forgetDenials();
+  const monthsBefore = yearsMonths().join();
   await Promise.all([reloadProfile(), ...linkedStudents().map(sync)]);
+  // Those syncs may have gone by the year's old dates.
+  if (yearsMonths().join() !== monthsBefore)
+    await Promise.all(linkedStudents().map(refreshStudent));
 }
 
 export const checkFamily = (): Promise<void> => reloadFamily(checkStudent);

@@ -1,13 +1,19 @@
 import { create } from 'zustand';
 
-type Toast = { id: number; message: string; action?: { label: string; run: () => void } };
+type Details = {
+  action?: { label: string; run: () => void };
+  /** The child whom it concerns. The toast names them while another is on the screen. */
+  about?: { id: string; shortName: string };
+};
+
+type Toast = Details & { id: number; message: string };
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 let shown = 0;
 
-export function showToast(message: string, action?: Toast['action']): void {
-  useToast.setState({ toast: { id: ++shown, message, action } });
+export function showToast(message: string, details?: Details): void {
+  useToast.setState({ toast: { id: ++shown, message, ...details } });
 }
 
 export function dismissToast(): void {
