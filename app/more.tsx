@@ -60,6 +60,11 @@ export function MoreScreen(): ReactNode {
           label="Request Remark"
           onPress={() => open.more('NewRequest')}
         />
+        <MenuItem
+          icon="checkbox-outline"
+          label="My subjects"
+          onPress={() => open.more('Subjects')}
+        />
         <MenuItem icon="settings-outline" label="Settings" onPress={() => open.more('Settings')} />
       </Body>
     </Screen>

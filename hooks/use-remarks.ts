@@ -13,7 +13,3 @@ export function useRemarks(scope: Scope): Loadable<Remark[]> {
   const { data, error, retry } = useResource(scope, 'remarks');
   return { data: data && remarksSoFar(data.remarks, today, utcOffsets), error, retry };
 }
-
-export function useUnreadCount(scope: Scope): number {
-  return useRemarks(scope).data?.filter(({ readAt }) => !readAt).length ?? 0;
-}

@@ -5,10 +5,13 @@ import { askToNotify } from '@/src/services/notifications';
 import { scheduleBackgroundPoll } from '@/src/state/background-poll';
 import type { LinkedStudent } from '@/src/state/family';
 import { listenForNews, pushChannel } from '@/src/state/news';
+import { settingsOf, useNotificationSettings } from '@/src/state/notification-settings';
 import { usePreferences } from '@/src/state/preferences';
+import { keepReminders } from '@/src/state/reminders';
 import { checkFamily, syncQuery } from '@/src/state/sync';
 
 import { useIsOnline } from './use-connection';
+import { useFamily } from './use-family';
 import { useIsInForeground } from './use-foreground';
 import { useToday } from './use-school-time';
 
@@ -28,7 +31,16 @@ function useSyncs(students: LinkedStudent[], isInForeground: boolean): boolean {
   });
 }
 
-/** Keeps a signed-in account current: the profile, every child's year, and the news. */
+function useReminders(isInForeground: boolean): void {
+  const { account } = useFamily();
+  const { reminder, reminderMinute } = useNotificationSettings((all) => settingsOf(all, account));
+  useEffect(
+    () => (reminder && isInForeground ? keepReminders(reminderMinute) : undefined),
+    [reminder, reminderMinute, isInForeground],
+  );
+}
+
+/** Keeps a signed-in account current: the profile, every child's year, the news and the reminders. */
 export function useUpkeep(students: LinkedStudent[]): void {
   const isInForeground = useIsInForeground();
   const isOnline = useIsOnline();
@@ -36,6 +48,7 @@ export function useUpkeep(students: LinkedStudent[]): void {
   const today = useToday();
   const hasDownloaded = useSyncs(students, isInForeground);
 
+  useReminders(isInForeground);
   useEffect(scheduleBackgroundPoll, []);
 
   useEffect(() => {

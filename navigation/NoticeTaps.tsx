@@ -12,6 +12,7 @@ export function NoticeTaps(): null {
     () =>
       pushChannel.onTap((notice) => {
         closeSwitcher();
+        if (notice.kind === 'reminder') return open.diary('Homework', { who: 'everyone' });
         const student = notice.studentId;
         if (!studentOf(notice)) showToast('Access denied');
         else if (notice.kind === 'timetable')

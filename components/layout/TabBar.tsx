@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Dot } from '@/components/ui/Dot';
 import { Icon } from '@/components/ui/Icon';
 import { tabRole } from '@/components/ui/tab-role';
 import { Text } from '@/components/ui/Text';
@@ -54,7 +55,7 @@ function Tab({ navigation, name, routeKey, index, isSelected, news }: TabProps):
           size={21}
           color={isSelected ? 'onPrimary' : 'muted'}
         />
-        {news && <View id={NEWS_ID} aria-hidden aria-label={news} style={styles.dot} />}
+        {news && <Dot id={NEWS_ID} aria-label={news} style={styles.dot} />}
       </View>
       <Text variant="compact" color={isSelected ? 'text' : 'muted'} style={styles.label}>
         {label}
@@ -102,16 +103,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.primary },
-  dot: {
-    position: 'absolute',
-    top: 0,
-    right: 10,
-    width: 13,
-    height: 13,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.bad,
-  },
+  dot: { right: 9 },
   label: { letterSpacing: -0.2 },
 }));

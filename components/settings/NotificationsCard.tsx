@@ -15,6 +15,8 @@ import {
   useNotificationSettings,
 } from '@/src/state/notification-settings';
 
+import { ReminderSetting } from './ReminderSetting';
+
 const KINDS = [
   ['remark', 'New remarks'],
   ['reply', 'Replies to requests'],
@@ -44,6 +46,7 @@ export function NotificationsCard(): ReactNode {
           onChange={(isOn) => changeSettings(account, { [kind]: isOn })}
         />
       ))}
+      <ReminderSetting />
       {isBlocked && (
         <>
           <Note tone="warning" icon="notifications-off-outline">

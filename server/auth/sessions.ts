@@ -13,7 +13,7 @@ import { digest, newSecret } from './secrets';
 
 export const SESSION_MS = 90 * DAY_MS;
 
-type Standing = { disabled: Flag; active: Flag };
+type Standing = { disabled: Flag; withdrawn: Flag; active: Flag };
 export type Session = Tables['sessions'] &
   Standing &
   Pick<Tables['schools'], 'sequence' | 'revision'>;
@@ -28,7 +28,7 @@ function sessionsQuery(sql: Sql, tokenHashes: string[]): CompiledQuery<Session> 
     )
     .innerJoin('schools', 'schools.id', 'sessions.schoolId')
     .selectAll('sessions')
-    .select(['disabled', 'active', 'sequence', 'revision'])
+    .select(['disabled', 'withdrawn', 'active', 'sequence', 'revision'])
     .where('tokenHash', 'in', tokenHashes)
     .compile();
 }
@@ -46,8 +46,8 @@ async function findSession(sql: Sql, tokenHash: string): Promise<Session | undef
   return (await sql.executeQuery<Session>({ ...query, parameters: [tokenHash] })).rows[0];
 }
 
-export function refusalOf({ disabled, active }: Standing): ApiError | undefined {
-  if (disabled) return new ApiError('account_disabled');
+export function refusalOf({ disabled, withdrawn, active }: Standing): ApiError | undefined {
+  if (disabled || withdrawn) return new ApiError('account_disabled');
   return active ? undefined : new ApiError('school_inactive');
 }
 

@@ -24,15 +24,15 @@ export async function signIn(
   proven: (write: SchoolWrite) => Promise<Account>,
 ): Promise<SignIn> {
   const accessToken = await services.db.writeSchool(schoolId, async (write) => {
-    const { id, disabled } = await proven(write);
+    const account = await proven(write);
     const { active } = await write.sql
       .selectFrom('schools')
       .select('active')
       .where('id', '=', schoolId)
       .executeTakeFirstOrThrow();
-    const refusal = refusalOf({ disabled, active });
+    const refusal = refusalOf({ ...account, active });
     if (refusal) throw refusal;
-    return startSession(write, id, services.now());
+    return startSession(write, account.id, services.now());
   });
   return {
     accessToken,

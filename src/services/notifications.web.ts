@@ -6,6 +6,8 @@ export async function notificationsAreBlocked(): Promise<boolean> {
 
 export async function askToNotify(): Promise<void> {}
 
+export async function scheduleReminders(): Promise<void> {}
+
 export async function clearNotifications(): Promise<void> {}
 
 export function onNotificationTap(): () => void {

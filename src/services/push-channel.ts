@@ -1,14 +1,14 @@
 import type { Notice, SchoolEvent } from '@/core/api/events';
 
 import { fetchEvents, registerDevice } from './events-api';
-import { onNotificationTap } from './notifications';
+import { onNotificationTap, type Tapped } from './notifications';
 
 type Unsubscribe = () => void;
 
 export interface PushChannel {
   register(token: string): Promise<void>;
   onMessage(handler: (event: SchoolEvent) => void): Unsubscribe;
-  onTap(handler: (notice: Notice) => void): Unsubscribe;
+  onTap(handler: (tapped: Tapped) => void): Unsubscribe;
 }
 
 /** Where this account has read up to. It outlives the app, so nothing is missed or repeated. */
@@ -34,7 +34,7 @@ export async function takeEvents(
 
 /** Delivers the server's event log by long poll. No push vendor is involved. */
 export class EventLogChannel implements PushChannel {
-  private readonly tapHandlers = new Set<(notice: Notice) => void>();
+  private readonly tapHandlers = new Set<(tapped: Tapped) => void>();
 
   /** `onConnected` runs when changes may have passed unseen: at the first poll, and after an outage. */
   constructor(
@@ -52,7 +52,7 @@ export class EventLogChannel implements PushChannel {
     return () => listening.abort();
   }
 
-  onTap(handler: (notice: Notice) => void): Unsubscribe {
+  onTap(handler: (tapped: Tapped) => void): Unsubscribe {
     this.tapHandlers.add(handler);
     const stop = onNotificationTap(handler);
     return () => {

@@ -9,16 +9,14 @@ import { takeEvents } from '@/src/services/push-channel';
 
 import { useAccess } from './family';
 import { finishLaunch } from './launch';
-import { eventCursor, isWorthTelling, refreshFor, studentOf } from './news';
+import { eventCursor, isWorthTelling, studentOf } from './news';
+import { planReminders } from './reminders';
+import { checkFamily } from './sync';
 
 const TASK_NAME = 'school-news';
 const ANDROID_SHORTEST_MINUTES = 15;
 
-async function pollOnce(): Promise<void> {
-  await finishLaunch();
-  if (AppState.currentState === 'active' || !useAccess.getState().token) return;
-
-  const events: SchoolEvent[] = [];
+async function tellNews(): Promise<void> {
   let page: SchoolEvent[];
   do {
     page = await takeEvents(eventCursor, 0);
@@ -26,10 +24,20 @@ async function pollOnce(): Promise<void> {
       const student = studentOf(notice);
       if (student) await showNotification(notice, noticeText(notice, student.shortName));
     }
-    events.push(...page);
   } while (page.length > 0);
-  // So that a notification opens its item even where there is no signal by then.
-  await refreshFor(events);
+}
+
+async function pollOnce(): Promise<void> {
+  await finishLaunch();
+  if (AppState.currentState === 'active' || !useAccess.getState().token) return;
+  try {
+    await tellNews();
+    // So that a notification opens its item with no signal. Also with no news, as the system may
+    // have ended the last poll between the two.
+    await checkFamily();
+  } finally {
+    await planReminders();
+  }
 }
 
 // At module scope, because the system may start the app for this task alone.
