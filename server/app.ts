@@ -1,6 +1,6 @@
 import Fastify, { LogController } from 'fastify';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 
 import type { Database } from './db/database';
 import { startHousekeeping } from './db/housekeeping';
@@ -13,6 +13,7 @@ import { loggerOptions } from './http/logging';
 import type { LoggerSetting } from './http/logging';
 import type { Services } from './http/services';
 import { closeConnectionsOnShutdown } from './http/shutdown';
+import { validatorCompiler } from './http/validation';
 import { serveWeb } from './http/web';
 import { RecordsCache } from './reads/cache';
 import { apiRoutes } from './routes/all';
