@@ -1,91 +1,46 @@
-import path from 'node:path';
+import { findHeader, namesIn, ROWS_TO_SEARCH } from '../table/header';
+import type { TableSettings, TableSource } from '../table/header';
+import type { TableList } from '../table/lists';
+import { Table, type TablePart } from '../table/table';
+import { shapeChecker } from './row-shape';
+import { BrokenRow, DELIMITERS, splitLine, splitRows, topLines } from './split-rows';
 
-import {
-  LIST_NAMES,
-  RecordsError,
-  schoolRowSchema,
-  type RecordsDocument,
-  type RecordsProblem,
-} from '../../records/document';
-import type { ReadRecords } from '../read-records';
-import { columnsOf } from './columns';
-import type { DateSettings } from './dates';
-import { CSV_LISTS, listOfFile, type CsvList } from './lists';
-import { readTable, type Table } from './table';
-
-export type CsvOptions = DateSettings & {
-  ignoredColumns?: readonly string[];
-  readText(file: string): string;
-};
-
-export type { ReadRecords };
-
-type Source = Omit<Table, 'rows'>;
-
-function fileProblem(file: string, cause: string): RecordsProblem {
-  return { list: file, row: null, field: null, cause };
-}
-
-function filesByList(files: readonly string[]): Map<CsvList, string> {
-  const found = new Map<CsvList, string>();
-  const problems: RecordsProblem[] = [];
-  for (const file of files) {
-    const list = listOfFile(file);
-    const twin = list && found.get(list);
-    if (!list) {
-      const names = `school, ${LIST_NAMES.join(', ')}`;
-      const cause = `Is not named after a list. Use ${names}, or deleted-<list> for removals`;
-      problems.push(fileProblem(file, cause));
-    } else if (twin) problems.push(fileProblem(file, `Holds the same list as ${twin}`));
-    else found.set(list, file);
-  }
-  if (problems.length > 0) throw new RecordsError(problems);
-  return found;
-}
-
-function locateIn(sources: Map<string, Source>, problem: RecordsProblem): RecordsProblem {
-  const source = sources.get(problem.list);
-  if (!source) return problem;
-  const position = problem.list === 'school' ? 1 : problem.row;
-  // An item of a cell's list, such as `workingDays.2`, is reported under its column.
-  const field = problem.field?.split('.')[0] ?? '';
-  return {
-    list: source.file,
-    row: (position && source.rowNumbers[position - 1]) ?? null,
-    field: source.headings.get(field) ?? problem.field,
-    cause: problem.cause,
-  };
-}
-
-/** Joins CSV files, each named after a list, into one records document for the loader. */
-export function readCsv(files: readonly string[], options: CsvOptions): ReadRecords {
-  const fileOf = filesByList(files);
-  const document: RecordsDocument = {};
-  const sources = new Map<string, Source>();
-  const problems: RecordsProblem[] = [];
-
-  for (const list of CSV_LISTS) {
-    const file = fileOf.get(list);
-    if (!file) continue;
-    const newTimeZone = schoolRowSchema.shape.timeZone.safeParse(document.school?.timeZone).data;
-    const settings = { dateOrder: options.dateOrder, timeZone: newTimeZone ?? options.timeZone };
-    try {
-      const { rows, ...source } = readTable(
-        path.basename(file),
-        options.readText(file),
-        columnsOf(list.rowSchema, settings),
-        options.ignoredColumns ?? [],
-      );
-      if (list.name === 'school' && rows.length !== 1) {
-        problems.push(fileProblem(source.file, `Must have one row, and has ${rows.length}`));
-      }
-      list.addTo(document, rows);
-      sources.set(list.name, source);
-    } catch (error) {
-      if (!(error instanceof RecordsError)) throw error;
-      problems.push(...error.problems);
+/** The one that divides some line into the most names of columns. */
+function delimiterOf(lines: string[], list: TableList): string {
+  let best = { delimiter: ',', score: 0 };
+  for (const line of lines) {
+    for (const delimiter of DELIMITERS) {
+      const names = line.split(delimiter);
+      const known = namesIn(names, list);
+      // "id;;" names one column whichever way it is split, but only semicolons divide it.
+      const score = known + (names.length > 1 ? 0.5 : 0);
+      if (known > 0 && score > best.score) best = { delimiter, score };
     }
   }
-  if (problems.length > 0) throw new RecordsError(problems);
-  return { document, absentFields: {}, locate: (problem) => locateIn(sources, problem) };
+  return best.delimiter;
+}
+
+/** One CSV file's rows as typed values. Throws a `RecordsError` that names the file as its list. */
+export function readCsv(source: TableSource, text: string, settings: TableSettings): TablePart {
+  const top = topLines(text, ROWS_TO_SEARCH);
+  const lines = top.map(({ line }) => line);
+  const delimiter = delimiterOf(lines, source.list);
+  const topRows = lines.map((line) => splitLine(line, { delimiter }));
+  const header = findHeader(source, topRows, settings);
+
+  const rowsAbove = header.rowNumber - 1;
+  const table = new Table(header);
+  const faultIn = shapeChecker(header, delimiter);
+  try {
+    splitRows(text.slice(top[rowsAbove]?.start), { delimiter }, (cells, row) => {
+      if (row === 1) return;
+      const fault = faultIn(cells);
+      if (fault) table.report(rowsAbove + row, fault.index, fault.cause);
+      else table.add(cells, rowsAbove + row);
+    });
+  } catch (error) {
+    if (!(error instanceof BrokenRow)) throw error;
+    table.report(rowsAbove + error.row, error.index, error.message);
+  }
+  return table.finish();
 }

@@ -3,6 +3,13 @@ import { CellError } from './cell-error';
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const YES = ['true', 'yes', 'y', '1'];
 const NO = ['false', 'no', 'n', '0'];
+const OFFICE_WORDS = new Map([
+  ['p', 'present'],
+  ['a', 'absent'],
+  ['l', 'late'],
+  ['e', 'excused'],
+  ['behavioural', 'behavioral'],
+]);
 
 export function readBoolean(text: string): boolean {
   const word = text.toLowerCase();
@@ -32,9 +39,14 @@ export function readId(text: string): string {
   return text;
 }
 
+/** A Mac may save "é" as two characters, which would differ from the same name in another file. */
+export function readWords(text: string): string {
+  return text.normalize();
+}
+
 /** Class "7.0" is class 7. Kept as typed, it would match no timetable and raise no error. */
 export function readLabel(text: string): string {
-  return readId(text).replace(/^(\d+)[.,]0+$/, '$1');
+  return readId(readWords(text)).replace(/^(\d+)[.,]0+$/, '$1');
 }
 
 export function readList(text: string): string[] {
@@ -44,10 +56,12 @@ export function readList(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Days and ranges of days, such as "Mon-Thu; Sat". */
+/** Days and ranges of days: "Mon-Thu; Sat". Three or more in a chain, "Mon-Wed-Fri", are a list. */
 export function readWeekdays(text: string): number[] {
-  return readList(text).flatMap((range) => {
-    const [first = 1, last = first] = range.split(/\s*[-–]\s*|\s+to\s+/i).map(readWeekday);
+  return readList(text).flatMap((chain) => {
+    const days = chain.split(/\s*[-–]\s*|\s+to\s+/i).map(readWeekday);
+    if (days.length !== 2) return days;
+    const [first = 1, last = 1] = days;
     // A week may run from Sunday to Thursday.
     return Array.from(
       { length: ((last - first + 7) % 7) + 1 },
@@ -57,7 +71,8 @@ export function readWeekdays(text: string): number[] {
 }
 
 export function readChoice(text: string, choices: readonly string[]): string {
-  const word = text.toLowerCase().replace('behavioural', 'behavioral');
+  const typed = text.toLowerCase();
+  const word = OFFICE_WORDS.get(typed) ?? typed;
   const choice = choices.find((candidate) => candidate === word);
   if (!choice) throw new CellError(`is not one of ${choices.join(', ')}`);
   return choice;

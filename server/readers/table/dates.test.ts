@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { readDate, readInstant, readTime } from './dates';
+import { dateReader, instantReader, readTime } from './dates';
+
+const readDate = (text, settings) => dateReader(settings)(text);
+const readInstant = (text, settings) => instantReader(settings)(text);
 
 describe('dates', () => {
   it.each([
@@ -33,6 +36,25 @@ describe('dates', () => {
   });
 });
 
+describe('a column of dates', () => {
+  it('may mix one order with dates that need none', () => {
+    const dates = ['13/10/2026', '2026-10-14', '15 Oct 2026', '11/11/2026', '16.11.2026'];
+    expect(dates.map(dateReader({})).map((date) => date.slice(5))).toEqual([
+      '10-13',
+      '10-14',
+      '10-15',
+      '11-11',
+      '11-16',
+    ]);
+  });
+
+  it.each([dateReader, instantReader])('cannot have two orders', (reader) => {
+    const read = reader({ timeZone: 'Europe/London' });
+    read('13/10/2026');
+    expect(() => read('10/14/2026')).toThrow('mdy order, but "13/10/2026" above it is in dmy');
+  });
+});
+
 describe('times', () => {
   it.each([
     ['8:30', '08:30'],
@@ -45,7 +67,7 @@ describe('times', () => {
     expect(readTime(text)).toBe(time);
   });
 
-  it.each(['8', '8.3', '24:00', '8:60', '13:00 pm', '0.354'])('refuses %s', (text) => {
+  it.each(['8', '8.3', '24:00', '8:60', '13:00 pm', '0.354', '0.35'])('refuses %s', (text) => {
     expect(() => readTime(text)).toThrow('is not a time');
   });
 });

@@ -6,7 +6,7 @@ import { instantSchema, type BellTime, type SchoolDate } from '@/core/api/common
 import { addDays, isSchoolDate } from '@/core/schedule/calendar';
 
 import { instant, MINUTE_MS, utcOffsetsBetween } from '../../db/time';
-import { CellError } from './cell-error';
+import { CellError, UnclearCell } from './cell-error';
 import { DATE_ORDERS, type DateOrder } from './date-order';
 
 export type DateSettings = { dateOrder?: DateOrder; timeZone?: string | null };
@@ -20,7 +20,8 @@ const ORDERED_PATTERNS: Record<DateOrder, string[]> = {
 };
 const CENTURY_OF_SHORT_YEARS = new Date(2050, 0, 1);
 
-const TIME = /^(\d{1,2})(?:[:.h](\d\d))?(?::(\d\d)(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?$/i;
+// 0.35 is a spreadsheet's fraction of a day, not a time after midnight.
+const TIME = /^(?!0\.)(\d{1,2})(?:[:.h](\d\d))?(?::(\d\d)(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?$/i;
 const DATE_THEN_TIME = /^(.+?)(?:T|,?\s+)(\d{1,2}:\d\d.*?)\s*(Z|[+-]\d\d:\d\d)?$/;
 
 function matchDate(words: string, patterns: string[]): SchoolDate | undefined {
@@ -31,27 +32,51 @@ function matchDate(words: string, patterns: string[]): SchoolDate | undefined {
   return date && format(date, 'yyyy-MM-dd');
 }
 
-export function readDate(text: string, { dateOrder }: DateSettings): SchoolDate {
-  if (isSchoolDate(text)) return text;
+/** Each date that the text could be, with the orders that read it so. */
+function readingsOf(text: string, orders: readonly DateOrder[]): Map<SchoolDate, DateOrder[]> {
   const words = text
     .replace(/[T\s]0?0:00(:00)?$/, '')
     .replace(/[\s,./-]+/g, ' ')
     .trim();
   const plain = matchDate(words, PLAIN_PATTERNS);
-  if (plain) return plain;
-
-  const orders = dateOrder ? [dateOrder] : DATE_ORDERS;
-  const readings = new Set(
-    orders.flatMap((order) => matchDate(words, ORDERED_PATTERNS[order]) ?? []),
-  );
-  const [date, otherDate] = readings;
-  if (otherDate) {
-    throw new CellError(
-      `could be ${date} or ${otherDate}. State the date order: --date-order dmy, mdy or ymd`,
-    );
+  const readings = new Map<SchoolDate, DateOrder[]>();
+  for (const order of orders) {
+    const date = plain ?? matchDate(words, ORDERED_PATTERNS[order]);
+    if (date) readings.set(date, [...(readings.get(date) ?? []), order]);
   }
-  if (date) return date;
-  throw new CellError(`is not a date${dateOrder ? ` in ${dateOrder} order` : ''}. Use YYYY-MM-DD`);
+  return readings;
+}
+
+/** Reads the dates of one column, which must all be in one order. */
+export function dateReader({ dateOrder }: DateSettings): (text: string) => SchoolDate {
+  const orders = dateOrder ? [dateOrder] : DATE_ORDERS;
+  // A year's attendance repeats some 200 dates 2,000 times each.
+  const known = new Map<string, SchoolDate>();
+  let above = { text: '', orders };
+
+  function read(text: string): SchoolDate {
+    if (isSchoolDate(text)) return text;
+    const [reading, other] = readingsOf(text, orders);
+    if (!reading) {
+      const order = dateOrder ? ` in ${dateOrder} order` : '';
+      throw new CellError(`is not a date${order}. Use YYYY-MM-DD`);
+    }
+    const [date, fitting] = reading;
+    if (other) {
+      throw new UnclearCell(
+        `could be ${date} or ${other[0]}. State the date order: --date-order dmy, mdy or ymd`,
+      );
+    }
+    const shared = above.orders.filter((order) => fitting.includes(order));
+    if (shared.length === 0) {
+      throw new UnclearCell(
+        `is in ${fitting[0]} order, but "${above.text}" above it is in ${above.orders[0]} order. Use one order in a column`,
+      );
+    }
+    if (shared.length < above.orders.length) above = { text, orders: shared };
+    return date;
+  }
+  return (text) => known.get(text) ?? (known.set(text, read(text)).get(text) as SchoolDate);
 }
 
 function readClock(text: string): `${BellTime}:${string}` {
@@ -79,17 +104,16 @@ function instantOnClock(local: string, timeZone: string): string {
 }
 
 /** With no UTC offset the time is on the school's clock, and a date alone means its noon. */
-export function readInstant(text: string, settings: DateSettings): string {
-  if (instantSchema.safeParse(text).success) return text;
-  const [, date = text, time = '12:00', offset] = DATE_THEN_TIME.exec(text) ?? [];
-  const local = `${readDate(date, settings)}T${readClock(time)}`;
-  if (offset) return local + offset;
-
-  const { timeZone } = settings;
-  if (!timeZone) {
-    throw new CellError(
+export function instantReader(settings: DateSettings): (text: string) => string {
+  const readDate = dateReader(settings);
+  return (text) => {
+    if (instantSchema.safeParse(text).success) return text;
+    const [, date = text, time = '12:00', offset] = DATE_THEN_TIME.exec(text) ?? [];
+    const local = `${readDate(date)}T${readClock(time)}`;
+    if (offset) return local + offset;
+    if (settings.timeZone) return instantOnClock(local, settings.timeZone);
+    throw new UnclearCell(
       'has no UTC offset. Add one, such as +05:30, or give the school a timeZone',
     );
-  }
-  return instantOnClock(local, timeZone);
+  };
 }
