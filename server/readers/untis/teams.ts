@@ -24,22 +24,26 @@ function rivalryIn(course: TeacherRow[]): (a: TeacherRow, b: TeacherRow) => bool
     });
 }
 
+function areTogether(a: TeacherRow, b: TeacherRow): boolean {
+  return a.room && b.room ? a.room === b.room : a.number === b.number;
+}
+
 function teamsIn(course: TeacherRow[]): TeacherRow[][] {
   const areRivals = rivalryIn(course);
-  const areTogether = (a: TeacherRow, b: TeacherRow): boolean =>
-    (a.room && b.room ? a.room === b.room : a.number === b.number) && !areRivals(a, b);
-
   return [...groupBy(course, timeOf).values()].flatMap((rows) => {
     const surplus = rows[MOST_ROWS_AT_ONCE];
     if (surplus) {
       const cause = `Is one of over ${MOST_ROWS_AT_ONCE} rows for one class, subject and period`;
       throw refusal(surplus.period.place, cause);
     }
-    const teams: [TeacherRow, ...TeacherRow[]][] = [];
+    const teams: TeacherRow[][] = [];
     // Those with a room come first, for those with none to join.
     rows.sort((a, b) => Number(!a.room) - Number(!b.room) || compareText(a.teacher, b.teacher));
     for (const row of rows) {
-      const team = teams.find(([first]) => areTogether(first, row));
+      const team = teams.find(
+        (members) =>
+          members.some((it) => areTogether(it, row)) && !members.some((it) => areRivals(it, row)),
+      );
       if (team) team.push(row);
       else teams.push([row]);
     }
