@@ -1,5 +1,4 @@
-import Icons from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-
+import Icons from '@/assets/fonts/Ionicons.ttf';
 import JakartaBold from '@/assets/fonts/PlusJakartaSans-Bold.ttf';
 import JakartaHeavy from '@/assets/fonts/PlusJakartaSans-ExtraBold.ttf';
 import JakartaMedium from '@/assets/fonts/PlusJakartaSans-Medium.ttf';
