@@ -5,7 +5,8 @@ const LEADING = 0.15;
 // A word wider than this share of the screen may have to break wherever it is put.
 const UNBROKEN_SHARE = 0.55;
 const LEAST_SCROLLING_ROOM = 100;
-const PLUMBING = /^(_?default|View|Text|Row|Pressable|Touchable|Card|Component|ScrollView.*)$/;
+const PLUMBING =
+  /^(_?default|View|Text|Row|Pressable|Touchable|Card|Component|(ScrollView|Virtualized|Animated).*)$/;
 
 /** Text in different layers may pass over each other, as a toast does over a screen. */
 const isLayer = ({ type, props }) => /Window|Modal|ScrollView/.test(type) || props.role === 'main';

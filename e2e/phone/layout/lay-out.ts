@@ -44,7 +44,7 @@ function addBoxes(element, parent, owners, stage) {
 
   const node = stage.newNode();
   const paragraph = paragraphOf(element, stage.window);
-  const box = { element, type, props, style, parent, owners, paragraph, node };
+  const box = { type, props, style, parent, owners, paragraph, node };
   applyStyle(node, style);
   parent.node.insertChild(node, parent.node.getChildCount());
   stage.boxes.push(box);
