@@ -95,6 +95,24 @@ describe('the demo school, on any day', () => {
     });
   });
 
+  it('sets so little homework that a page fits a phone', () => {
+    forAnyDemo((records, today) => {
+      for (const student of records.students) {
+        const work = entriesOf(records, student).filter(({ homework }) => homework);
+        const pending = work.filter(({ homeworkDue }) => homeworkDue >= today);
+        expect(pending.length).toBeLessThanOrEqual(7);
+        expect(pending.filter(({ homework }) => homework.length >= 30)).toEqual([]);
+        expect(work.filter(({ date }) => date === today)).toHaveLength(
+          weekdayOf(today) < 7 ? 1 : 0,
+        );
+        expect(pending.filter(({ homeworkDue }) => homeworkDue === today).length).toBeLessThan(2);
+        expect(pending.some(({ homeworkDue }) => homeworkDue === records.changes[0].date)).toBe(
+          true,
+        );
+      }
+    });
+  });
+
   it('has attendance on both sides of the threshold', () => {
     forAnyDemo(({ attendance }) => {
       const share = (studentId) => {
