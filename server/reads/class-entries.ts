@@ -23,7 +23,8 @@ export function spanOfMonth(month: Month): Span {
 /** A change is as private as its slot, so it renames only an entry whose readers all take that. */
 function changedSubject(
   { slots, changes }: LessonRows,
-  { entry, takers }: ClassEntry,
+  entry: Pick<Entry, 'slotId' | 'date'>,
+  takers: string[] | null,
 ): string | null {
   const change = changes.find(({ slotId, date }) => slotId === entry.slotId && date === entry.date);
   const slot =
@@ -57,13 +58,28 @@ async function findEntries(
 
   const { slots, changes } = await lessonRowsOf(caller, [classKey]);
   const renamed = { slots, changes: changes.filter(({ subject }) => subject) };
-  return rows.map(({ slotSubject, studentIds, arrival, ...fields }) => {
-    const found = {
-      entry: { ...fields, test: fields.test === 1 },
-      takers: takersOf({ studentIds }),
+  return rows.map((row) => {
+    const { id, slotId, date, topic, homework, homeworkDue, teacherId, teacherName, updatedAt } =
+      row;
+    const takers = takersOf(row);
+    const subject = row.subject ?? changedSubject(renamed, row, takers) ?? row.slotSubject;
+    const test = row.test === 1;
+    return {
+      entry: {
+        id,
+        slotId,
+        date,
+        subject,
+        topic,
+        homework,
+        homeworkDue,
+        test,
+        teacherId,
+        teacherName,
+        updatedAt,
+      },
+      takers,
     };
-    found.entry.subject ??= changedSubject(renamed, found) ?? slotSubject;
-    return found;
   });
 }
 
