@@ -52,7 +52,11 @@ export function DiaryScreen({ navigation, route }: Props): ReactNode {
       }
       controls={
         <>
-          {explanation && <Note tone="info">{explanation}</Note>}
+          {explanation && (
+            <Note tone="info" pinned>
+              {explanation}
+            </Note>
+          )}
           <DateBar date={date} isHome={isHome} onTurn={turnTo} />
           <WeekStrip date={date} onPick={turnTo} marksWork />
         </>

@@ -133,15 +133,23 @@ test('acceptance 11: Week shows days by periods with the current slot highlighte
 }) => {
   await app.signIn('/timetable');
   await app.role('radio', 'Week').click();
-  await expect(app.role('columnheader')).toHaveText([
-    'Mon 11',
-    'Tue 12',
-    'Wed 13',
-    'Thu 14',
-    'Fri 15',
-    'Sat 16No school',
+  await expect(app.role('rowheader')).toHaveText([
+    'Mon11',
+    'Tue12',
+    'Wed13',
+    'Thu14',
+    'Fri15',
+    'Sat16',
   ]);
-  await expect(app.role('rowheader')).toContainText(['P1', 'P2', 'P3', 'P4', 'P5', 'P6']);
+  await expect(app.role('main').getByText(/^P\d$/)).toHaveText([
+    'P1',
+    'P2',
+    'P3',
+    'P4',
+    'P5',
+    'P6',
+  ]);
+  await expect(app.role('cell')).toHaveCount(30);
   const current = app.role('cell', /, now$/);
   await expect(current).toHaveText('ScienceNow');
   await expect(current).toHaveCSS('background-color', 'rgb(6, 27, 51)');

@@ -8,6 +8,7 @@ function smallTargets() {
   const controls = document.querySelectorAll(
     '[role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], input, textarea',
   );
+  if (controls.length === 0) return ['No control was found'];
   return [...controls]
     .filter(
       (control) => control.offsetParent && Math.min(control.offsetWidth, control.offsetHeight) < 44,
@@ -21,8 +22,11 @@ function clippedText() {
     element &&
     ((getComputedStyle(element).overflowX === 'auto' && !element.dataset.testid) ||
       scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll('[dir=auto]:not(input, textarea)')]
-    .filter((text) => text.offsetParent && !text.closest('[aria-hidden=true]'))
+  const texts = [...document.querySelectorAll('[dir=auto]:not(input, textarea)')].filter(
+    (text) => text.offsetParent && !text.closest('[aria-hidden=true]'),
+  );
+  if (texts.length === 0) return ['No text was found'];
+  return texts
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();
       return (
@@ -65,7 +69,7 @@ test.describe('on every screen, sheet and dialog', () => {
         expect.soft(await page.evaluate(clippedText), screen).toEqual([]);
         expect.soft(await page.evaluate(smallTargets), screen).toEqual([]);
       });
-      await expect(app.text('New remarks')).toHaveCSS('font-size', '30px');
+      await expect(app.text('Kabir')).toHaveCSS('font-size', '30px');
     });
   });
 });
@@ -100,7 +104,7 @@ test('the keyboard reaches a tick and the switcher, with a visible focus', async
 }) => {
   await app.signIn('/diary');
   const tick = app.role('checkbox', 'Mathematics: Exercise 4.2');
-  await app.button(/^Due this day/).focus();
+  await app.button('Ask about this: Mathematics').focus();
   await page.keyboard.press('Tab');
   await expect(tick).toBeFocused();
   await expect(tick).toHaveCSS('outline-style', 'solid');
@@ -110,7 +114,7 @@ test('the keyboard reaches a tick and the switcher, with a visible focus', async
   const chip = app.button(/^Switch student/);
   await chip.press('Enter');
   await app.button(/^Ben Rao/).press('Enter');
-  await expect(chip).toContainText('Ben');
+  await app.expectStudent('Ben');
   await expect(chip).toBeFocused();
 });
 
@@ -121,7 +125,7 @@ test('after a turn the keyboard stays on the open page', async ({ app, page }) =
   await app.button('Refresh').focus();
   await page.keyboard.press('Tab');
   await expect(app.role('tab', 'Dashboard')).toBeFocused();
-  await app.button(/^Due this day/).focus();
+  await app.button('Ask about this: Mathematics').focus();
   await page.keyboard.press('Shift+Tab');
   await expect(app.button(/^Sunday 17 January/)).toBeFocused();
 });

@@ -26,14 +26,14 @@ test('a swipe follows the finger, with the next page ready, and turns one day', 
 
 test('arrows, the week strip and Today move through the days', async ({ app, page }) => {
   await app.signIn('/diary');
-  await expect(app.date).toHaveText(/Monday 11 January.*Today • 4 of 6 lessons written up/);
+  await expect(app.date).toHaveText(/Monday 11 January.*Today • 4 of 6 written up/);
   await expect(app.button('Today')).toHaveCount(0);
   await app.button('Previous day').click();
   await expect(app.role('heading', 'No school')).toBeInViewport();
   await app.button('Next school day: Mon 11 Jan').click();
-  await app.button('Friday 15 January, homework due').click();
+  await app.button('Friday 15 January, 1 to do').click();
   await expect(page).toHaveURL(/\/diary\/2027-01-15$/);
-  await expect(app.button(/^Due this day: Geography/)).toBeInViewport();
+  await expect(app.period(5)).toContainText('Model of a river delta');
   await app.button('Today').click();
   await expect(app.text('Linear equations')).toBeInViewport();
 });
@@ -67,7 +67,7 @@ test('the week of 1 January starts on 28 December and has both years', async ({ 
   });
   await app.signIn('/diary/2027-01-01');
   await expect(app.period(1)).toContainText('This year');
-  await expect(app.button('Wednesday 30 December, homework due')).toBeVisible();
+  await expect(app.button('Wednesday 30 December')).toBeVisible();
   await app.role('group', 'Week').getByRole('button').first().click();
   await expect(app.date).toContainText('Monday 28 December');
   await expect(app.period(1)).toContainText('Last year');

@@ -38,7 +38,7 @@ test('school text stays text, with links, line breaks and any script', async ({ 
   });
   await app.signIn('/diary/2027-01-12');
   await expect(app.period(1)).toHaveText(
-    /पहला\nالسطر الثاني.*x<5 and y>2.*Later: <b>bold<\/b>.*See https/s,
+    /पहला\nالسطر الثاني.*Later: <b>bold<\/b>.*x<5 and y>2.*See https/s,
   );
   await expect(app.role('link')).toHaveAttribute('href', 'https://example.org/a');
   await expect(app.period(2)).toContainText('Mx Frey (substitute)');
@@ -49,55 +49,73 @@ test('school text stays text, with links, line breaks and any script', async ({ 
   expect(await isCut()).toBe(false);
 });
 
-test('school text can be selected, and labels cannot', async ({ app, page }) => {
-  const selected = () => page.evaluate(() => String(getSelection()));
-  await app.signIn('/diary');
-  await app.role('heading', 'Diary').dblclick({ position: { x: 10, y: 10 } });
-  expect(await selected()).toBe('');
-  await app.text('Friction').dblclick({ position: { x: 10, y: 10 } });
-  expect(await selected()).toBe('Friction');
-});
-
-test('parallel slots form one group, and "Not my lesson" folds one away until undone', async ({
+test('school text can be selected, and an address that starts with www is a link', async ({
   app,
   office,
   page,
 }) => {
-  const elective = (id, subject, more) => slot('asha', 1, 6, { id, subject, ...ALL_YEAR, ...more });
+  await office.load({ entries: [entry('site', 'asha-1-5', TODAY, 'See www.example.org/page.')] });
+  await app.signIn('/diary');
+  await expect(app.role('link', 'www.example.org/page')).toHaveAttribute(
+    'href',
+    'https://www.example.org/page',
+  );
+  await app.text('Friction').dblclick({ position: { x: 10, y: 10 } });
+  expect(await page.evaluate(() => String(getSelection()))).toBe('Friction');
+});
+
+test('a six-period day fits one screen', async ({ app }) => {
+  await app.signIn('/diary/2027-01-13');
+  await expect(app.period(6).getByText('No entry yet')).toBeInViewport({ ratio: 1 });
+});
+
+test("a cover lesson has its entry's subject, and an empty entry is no entry", async ({
+  app,
+  office,
+}) => {
   await office.load({
-    students: [{ id: 'other', name: 'Someone Else', className: '8', section: 'A' }],
-    slots: [
-      elective('latin', 'Latin'),
-      elective('french-1', 'French'),
-      elective('french-2', 'French'),
-      elective('greek', 'Greek', { studentIds: ['other'] }),
-    ],
     entries: [
-      entry('verbs', 'latin', TODAY, 'Verbs', 'Learn amo', '2027-01-18'),
-      entry('alphabet', 'greek', TODAY, 'Alpha to omega'),
+      { ...entry('cover', 'asha-1-5', TODAY, 'Chess openings'), subject: 'Games' },
+      entry('empty', 'asha-1-6', TODAY, ''),
     ],
   });
   await app.signIn('/diary');
-  await expect(app.period(6)).toHaveText(
-    /Latin.*Learn amo.*(Music, French|French, Music)No entry yet/s,
+  await expect(app.period(5)).toHaveText(/Games Geography.*Chess openings/);
+  await expect(app.period(5).getByText('Geography', { exact: true })).toHaveCSS(
+    'text-decoration-line',
+    'line-through',
   );
-  await expect(app.period(6).getByText('No entry yet')).toHaveCount(1);
-  expect(await app.storage()).not.toMatch(/Greek|omega/);
+  await expect(app.period(6)).toContainText('No entry yet');
+  await expect(app.date).toContainText('5 of 6 written up');
+});
 
-  await app.button('Not my lesson: Latin').click();
-  await app.button('Not my lesson: choose a subject').click();
-  await app.button('Not my lesson: French').click();
-  await page.reload();
-  await expect(app.period(6)).toHaveText(
-    /^P6[^L]*Music.*Folded away: (Latin, French|French, Latin)/s,
-  );
-  await app.button('Homework').click();
-  await expect(app.text('3 to do')).toBeVisible();
-  await expect(app.text('Learn amo')).toHaveCount(0);
+test('a class with no slots has no timetable yet, on every screen', async ({ app, office }) => {
+  await office.load({ students: [{ ...mapleSchool().students[0], className: '9', ...ALL_YEAR }] });
+  await app.signIn();
+  for (const tab of ['Dashboard', 'Diary', 'Timetable']) {
+    await app.tab(tab);
+    await expect(app.text('No timetable yet')).toBeVisible();
+  }
+  await expect(await app.openSwitcher()).toContainText('Class 9-A • no timetable yet');
+});
 
-  await app.button('Back').click();
-  await app.button(/^Undo/).click();
-  await expect(app.period(6)).toContainText('Learn amo');
+test('a planned class move comes due with no signal', async ({ app, office, page }) => {
+  await office.load({
+    students: [{ ...mapleSchool().students[0], section: 'B', validFrom: '2027-01-12' }],
+  });
+  await app.signIn();
+  await app.downloaded();
+  await expect(app.text('Class 8-A • Roll 1')).toBeVisible();
+  await app.cutOffApi();
+  await page.clock.fastForward('24:00:00');
+  await expect(app.text('Class 8-B • Roll 1')).toBeVisible();
+  for (const tab of ['Attendance', 'Timetable', 'Diary']) {
+    await app.tab(tab);
+    await expect(app.text('Asha • 8-B')).toBeVisible();
+  }
+  await app.button('Previous day').click();
+  await expect(app.text('Asha • 8-A')).toBeVisible();
+  await expect(await app.openSwitcher()).toContainText('Asha RaoClass 8-B');
 });
 
 test('a timetable change and a move to another class leave the past alone', async ({
@@ -117,7 +135,7 @@ test('a timetable change and a move to another class leave the past alone', asyn
   await expect(app.period(1)).toContainText('Art');
   await app.open('/diary/2027-03-01');
   await expect(app.role('group', /^Period/)).toHaveText([/Biology/]);
-  await expect(app.text('Class 8-B')).toBeVisible();
+  await expect(app.text('Asha • 8-B')).toBeVisible();
 });
 
 test('a date in Attendance opens the day that was missed', async ({ app }) => {

@@ -10,6 +10,7 @@ test('each path opens its screen for the student it names', async ({ app, page }
     '/timetable': 'Timetable',
     '/attendance': 'Attendance',
     '/more': 'More',
+    '/more/subjects': 'My subjects',
     '/more/remarks': 'Remarks',
     '/more/requests': 'Remarks',
     '/more/requests/new': 'Request Remark',
@@ -18,7 +19,7 @@ test('each path opens its screen for the student it names', async ({ app, page }
     const name = index % 2 ? 'Ben' : 'Cara';
     await app.open(`${path}?student=${name.toLowerCase()}`);
     await expect(app.role('heading', title, { level: 1 })).toBeVisible();
-    await expect(app.button(/^Switch student/)).toContainText(name);
+    await app.expectStudent(name);
     await expect(page).toHaveURL(app.url + path);
   }
 });

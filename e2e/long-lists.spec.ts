@@ -3,12 +3,17 @@ import { addDays, datesBetween, weekdayOf } from '@/core/schedule/calendar';
 import { TODAY } from './support/school';
 import { expect, test } from './support/test';
 
-async function scrollUntilVisible(page, row) {
-  await page.mouse.move(195, 600);
+/** Every row that passes by on the way down to the last. The list holds only those near the screen. */
+async function rowsDownTo(page, rows, last) {
+  const seen = new Set();
   await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(row).toBeVisible({ timeout: 100 });
+    const drawn = await rows.allTextContents();
+    expect(new Set(drawn).size).toBe(drawn.length);
+    for (const text of drawn) seen.add(text);
+    await rows.filter({ hasText: drawn.at(-1) }).scrollIntoViewIfNeeded();
+    expect(drawn.at(-1)).toContain(last);
   }).toPass({ intervals: [50] });
+  return [...seen];
 }
 
 test('scrolling reaches the oldest of many remarks, with each one once and in order', async ({
@@ -28,8 +33,7 @@ test('scrolling reaches the oldest of many remarks, with each one once and in or
     })),
   });
   await app.signIn('/more/remarks?student=ben');
-  await scrollUntilVisible(page, app.button('Refresh'));
-  await expect(app.text(/^Note \d+\.$/)).toHaveText(texts);
+  expect(await rowsDownTo(page, app.text(/^Note \d+\.$/), texts.at(-1))).toEqual(texts);
 });
 
 test('an attendance filter keeps the place, and scrolling then reaches all its days', async ({
@@ -54,6 +58,7 @@ test('an attendance filter keeps the place, and scrolling then reaches all its d
   await expect(app.button(/ Present$/)).toHaveCount(0);
   expect(await late.boundingBox()).toEqual(before);
 
-  await scrollUntilVisible(page, app.button('Refresh'));
-  await expect(app.button(/ Late$/)).toHaveCount(Math.ceil(dates.length / 2));
+  expect(await rowsDownTo(page, app.button(/ Late$/), 'Tuesday 1 September')).toHaveLength(
+    Math.ceil(dates.length / 2),
+  );
 });

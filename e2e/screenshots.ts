@@ -1,11 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 
+import { LARGE_TEXT_PHONE, enlargeText } from './support/large-text';
 import { test } from './support/test';
 import { tour, TOUR_SETTING } from './support/tour';
-import { LARGE_TEXT_PHONE, enlargeText } from './support/large-text';
 
 // `npm run screenshots` writes every screen to screenshots/<setting>/, and renews the README's.
-const IN_README = ['dashboard', 'diary', 'homework', 'switcher'];
+const IN_README = ['dashboard', 'diary', 'homework', 'timetable-week'];
 const SETTINGS = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark' },

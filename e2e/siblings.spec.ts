@@ -1,4 +1,4 @@
-import { links, mapleSchool } from './support/school';
+import { links, onlyLinkedTo } from './support/school';
 import { expect, test } from './support/test';
 
 test('the sheet closes by Escape, the scrim, a drag, its button and Back', async ({
@@ -41,7 +41,8 @@ test('eight children scroll, and those who share a name can be told apart', asyn
   await app.openSwitcher();
   await expect(app.button("Everyone's homework")).toBeInViewport({ ratio: 1 });
   await app.button(/^Sam Zed/).click();
-  await expect(app.button(/^Switch student/)).toContainText('SZSam Z.');
+  await expect(app.button(/^Switch student/)).toContainText('SZ');
+  await expect(app.text('Sam Z. • 2-A')).toBeVisible();
 });
 
 test('a switch keeps the tab and the date, and outlasts a restart', async ({ app, page }) => {
@@ -97,7 +98,7 @@ test('when the first student is denied: one message, their cache erased, the sec
   await app.downloaded();
   await office.fault({ route: '*', studentId: 'asha', status: 403 });
   await app.button('Refresh').click();
-  await expect(app.role('alert')).toHaveText('Access denied');
+  await expect(app.role('alert')).toHaveText(/^Access denied.*Asha/);
   await expect(app.text('Ben Rao')).toBeVisible();
   await expect.poll(() => app.storage()).not.toMatch(/Linear equations|Asha/);
 
@@ -114,18 +115,17 @@ test('children come and go while signed in, down to the not-linked screen', asyn
   app,
   office,
 }) => {
-  const { students } = mapleSchool();
   await app.signIn();
   await app.switchTo('Cara Rao');
-  await office.load({ students, links: links('parent', 'ben') });
+  await office.load(onlyLinkedTo('ben'));
   await expect(app.text('Ben Rao')).toBeVisible();
   await expect(app.button(/^Switch/)).toHaveCount(0);
 
-  await office.load({ students, links: [] });
+  await office.load(onlyLinkedTo());
   await expect(app.text('Your account is not linked to an enrolled school')).toBeVisible();
   await expect.poll(() => app.storage()).not.toMatch(/Rao|cache/);
 
-  await office.load({ links: links('parent', 'cara') });
+  await office.load(onlyLinkedTo('cara'));
   await expect(app.role('listitem')).toContainText(['Counting', 'Phonics', 'Painting']);
 });
 
@@ -137,7 +137,27 @@ test('a saved student who was unlinked while the app was closed gives way to the
   await app.signIn();
   await app.switchTo('Cara Rao');
   await page.goto('about:blank');
-  await office.load({ students: mapleSchool().students, links: links('parent', 'asha', 'ben') });
+  await office.load(onlyLinkedTo('asha', 'ben'));
   await app.open('/');
   await expect(app.text('Asha Rao')).toBeVisible();
+});
+
+test('a child whose refresh failed is marked wherever siblings share a screen', async ({
+  app,
+  office,
+}) => {
+  const mark = /Couldn.t refresh – last updated at 10:3\d/;
+  await app.signIn();
+  await app.downloaded();
+  await office.fault({ route: '*', studentId: 'ben', status: 500 });
+  await app.button('Refresh').click();
+  for (const [open, rowOf] of [
+    [async () => {}, (name) => app.button(new RegExp(`^${name}`))],
+    [() => app.openSwitcher(), (name) => app.button(new RegExp(`^${name} Rao`))],
+    [() => app.button("Everyone's homework").click(), (name) => app.role('group', name)],
+  ]) {
+    await open();
+    await expect(rowOf('Ben')).toContainText(mark);
+    await expect(rowOf('Cara')).not.toContainText(mark);
+  }
 });

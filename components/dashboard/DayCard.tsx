@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { DayNotes } from '@/components/diary/DayNotes';
 import { HomeworkRows } from '@/components/homework/HomeworkRows';
+import { ChoiceLink } from '@/components/subjects/ChoiceLink';
 import { PeriodList } from '@/components/timetable/PeriodList';
 import { Card } from '@/components/ui/Card';
 import { Label } from '@/components/ui/Label';
@@ -16,7 +17,7 @@ import { dayHeading, shortDate } from '@/core/rules/date-labels';
 import { holidayLabel, noLessonsLabel, weekLabelOn } from '@/core/rules/day-labels';
 import type { Homework } from '@/core/rules/homework';
 import { dueBy } from '@/core/rules/homework-list';
-import { diaryPage, type DiaryPage } from '@/core/rules/page';
+import { diaryPage, needsChoice, type DiaryPage } from '@/core/rules/page';
 import { currentSchoolDay, hoursOn } from '@/core/schedule/bells';
 import { joined } from '@/core/text/text';
 import { useDiary, useSchedule } from '@/hooks/use-diary';
@@ -57,13 +58,14 @@ function Lessons({ page }: { page: DiaryPage }): ReactNode {
       <Card style={styles.card}>
         <Touchable onPress={openTimetable} style={styles.head}>
           <Row spread>
-            <Label>
+            <Label style={styles.title}>
               {joined([dayHeading(date, today, shortDate), weekLabelOn(schedule, date)])}
             </Label>
-            {hours && <Text variant="small" color="muted">{`ends ${hours.endTime}`}</Text>}
+            {hours && <Text variant="smallPinned" color="muted">{`ends ${hours.endTime}`}</Text>}
           </Row>
         </Touchable>
         <DayNotes page={page} />
+        {needsChoice(page) && <ChoiceLink />}
         <View>
           <PeriodList page={page} />
           <AlsoDue page={page} />
@@ -105,5 +107,6 @@ export function DayCard(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingTop: 0, paddingBottom: space.xs },
   head: { justifyContent: 'center', marginBottom: -space.sm, paddingVertical: space.sm },
+  title: { letterSpacing: 0.6 },
   alsoDue: { marginTop: 10 },
 });

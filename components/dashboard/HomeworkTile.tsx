@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { comingDay } from '@/core/rules/date-labels';
 import { useDayDownload, useHasWholeYear } from '@/hooks/use-diary';
 import { useStudent } from '@/hooks/use-family';
 import { useCountLeft, useHomeworkList } from '@/hooks/use-homework';
@@ -20,7 +19,7 @@ export function HomeworkTile(): ReactNode {
   const hasWholeYear = useHasWholeYear([student]);
   useDayDownload(student, today);
 
-  const soon = list?.coming && `${leftSoon || 'None'} by ${comingDay(list.coming.date, today)}`;
+  const soon = list?.coming && `${leftSoon || 'None'} ${list.coming.when}`;
   const gap = list ? 'Some not downloaded yet' : 'Not downloaded yet';
   return (
     <Tile label="Homework due" figure={list && String(left)} onPress={() => open.diary('Homework')}>

@@ -58,7 +58,7 @@ export function DateBar({ date, isHome, onTurn }: Props): ReactNode {
       </Touchable>
       <View style={styles.buttons}>
         {!isHome && (
-          <Button kind="secondary" small label="Today" onPress={onTurn} style={styles.today} />
+          <Button kind="secondary" pinned label="Today" onPress={onTurn} style={styles.today} />
         )}
         <IconButton
           icon="chevron-back"

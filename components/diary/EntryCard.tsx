@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { SubjectName } from '@/components/subjects/SubjectName';
 import { TestTag } from '@/components/timetable/LessonTags';
 import { Card } from '@/components/ui/Card';
+import { Preview } from '@/components/ui/Preview';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
@@ -32,11 +33,11 @@ export function EntryCard({ schedule, entry, query = '' }: Props): ReactNode {
           </Text>
         </Row>
       </Row>
-      {entry.topic !== '' && <Text numberOfLines={3}>{excerpt(entry.topic, query)}</Text>}
+      {entry.topic !== '' && <Preview>{excerpt(entry.topic, query)}</Preview>}
       {hasHomework(entry) && (
-        <Text variant="smallStrong" color="accent" numberOfLines={3}>
+        <Preview variant="smallStrong" color="accent">
           {`Homework: ${excerpt(entry.homework, query)}`}
-        </Text>
+        </Preview>
       )}
     </Card>
   );

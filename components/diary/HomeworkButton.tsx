@@ -13,7 +13,7 @@ export function HomeworkButton({ onPress }: Props): ReactNode {
   return (
     <Button
       kind="secondary"
-      small
+      pinned
       label="Homework"
       aria-label={left ? `Homework, ${left} to do` : undefined}
       onPress={onPress}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { LessonDetails, LessonSubject } from '@/components/timetable/LessonNames';
 import { LessonTags } from '@/components/timetable/LessonTags';
 import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Entry } from '@/core/api/diary';
 import { shortDate } from '@/core/rules/date-labels';
@@ -48,12 +47,9 @@ export function LessonHeading({ item, bell }: Props): ReactNode {
         style={styles.names}
         accessible
       >
-        <Row spread>
-          <LessonSubject item={item} />
-          <Row>
-            <LessonTags item={item} bell={bell} />
-          </Row>
-        </Row>
+        <LessonSubject item={item}>
+          <LessonTags item={item} bell={bell} />
+        </LessonSubject>
         <LessonDetails item={item} />
       </View>
       {entry && <AskButton item={item} entry={entry} />}

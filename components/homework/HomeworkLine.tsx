@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Preview } from '@/components/ui/Preview';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import type { Homework } from '@/core/rules/homework';
 import { useStudent } from '@/hooks/use-family';
 import { useTickState } from '@/hooks/use-homework';
@@ -21,9 +21,9 @@ export function HomeworkLine({ homework }: Props): ReactNode {
     <View style={styles.line}>
       <TickBox student={student} homework={homework} isDone={isDone} />
       <Row style={styles.words}>
-        <Text numberOfLines={3} color={isDone ? 'muted' : 'text'} struck={isDone}>
+        <Preview color={isDone ? 'muted' : 'text'} struck={isDone}>
           {homework.text}
-        </Text>
+        </Preview>
         <HomeworkTags student={student} homework={homework} state={state} />
       </Row>
     </View>

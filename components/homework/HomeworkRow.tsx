@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/students/Avatar';
 import { SubjectName } from '@/components/subjects/SubjectName';
+import { Preview } from '@/components/ui/Preview';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -54,9 +55,9 @@ export function HomeworkRow({ student, homework, child, under }: Props): ReactNo
               <HomeworkTags student={student} homework={homework} state={state} />
             </Row>
           </Row>
-          <Text numberOfLines={4} color={isDone ? 'muted' : 'text'} struck={isDone}>
+          <Preview color={isDone ? 'muted' : 'text'} struck={isDone}>
             {homework.text}
-          </Text>
+          </Preview>
           {facts !== '' && (
             <Text variant="small" color="muted">
               {facts}

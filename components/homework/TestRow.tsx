@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SubjectName } from '@/components/subjects/SubjectName';
 import { TestTag } from '@/components/timetable/LessonTags';
 import { Icon } from '@/components/ui/Icon';
+import { Preview } from '@/components/ui/Preview';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -32,7 +33,7 @@ export function TestRow({ student, entry, hue, isCancelled, namesChild }: Props)
           <SubjectName name={subjectOf(entry)} hue={hue} />
           <TestTag />
         </Row>
-        {entry.topic !== '' && <Text numberOfLines={4}>{entry.topic}</Text>}
+        {entry.topic !== '' && <Preview>{entry.topic}</Preview>}
         <Text variant="small" color="muted">
           {joined([
             namesChild && student.shortName,

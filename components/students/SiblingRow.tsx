@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Dot } from '@/components/ui/Dot';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { comingDay } from '@/core/rules/date-labels';
 import { dayOff } from '@/core/rules/day-labels';
 import { classOn } from '@/core/rules/siblings';
 import { hoursOn } from '@/core/schedule/bells';
@@ -34,7 +34,7 @@ export function SiblingRow({ student, isActive, onPress }: Props): ReactNode {
   const isUnknown = diary && dayOff(diary.schedule, today).kind === 'unknown';
   const day =
     diary && (hours ? `ends ${hours.endTime}` : isUnknown ? 'no timetable yet' : 'no school today');
-  const due = list?.coming && `${left || 'Nothing'} due by ${comingDay(list.coming.date, today)}`;
+  const due = list?.coming && `${left || 'Nothing'} due ${list.coming.when}`;
   // "Nothing due" is a promise that part of a year cannot make.
   const work = list && (hasWholeYear || left) ? due : 'Not downloaded yet';
   const news = joined([work, unread]);
@@ -47,7 +47,10 @@ export function SiblingRow({ student, isActive, onPress }: Props): ReactNode {
       onPress={onPress}
       style={styles.row}
     >
-      <Avatar student={student} size={44} />
+      <View>
+        <Avatar student={student} size={44} />
+        {unread !== '' && <Dot />}
+      </View>
       <View style={styles.words}>
         <Text variant="strong">{student.name}</Text>
         <Text variant="small" color="muted">

@@ -14,6 +14,9 @@ import { themedStyles } from '@/src/theme/themed-styles';
 
 import { GRID_GAP, type PlacedCell, type PlacedDay } from './grid-layout';
 
+/** A taller grid scrolls its heading away, so it names the days at its foot too. */
+const SCREENFUL = 560;
+
 function Cell({ date, cell }: { date: SchoolDate; cell: PlacedCell }): ReactNode {
   const styles = useStyles();
   const { colors, hues } = useTheme();
@@ -82,6 +85,11 @@ export function GridColumn({ day: { page, width, cells }, headHeight, height }: 
           <Cell key={cell.firstRow} date={date} cell={cell} />
         ))}
       </View>
+      {height > SCREENFUL && (
+        <Text variant="cell" color="muted" centered aria-hidden style={styles.cells}>
+          {shortWeekday(date)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,9 +1,15 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SubjectName } from '@/components/subjects/SubjectName';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { detailsOf } from '@/core/rules/lesson-labels';
 import { isCancelled, type PageLesson } from '@/core/rules/page-lesson';
+import { useTextScale } from '@/src/theme/text-scale';
+
+const LETTER_WIDTH = 9.5;
+const SHORTEST_NAME = 10;
 
 type Props = { item: PageLesson };
 
@@ -15,17 +21,25 @@ function Usual({ text }: { text: string }): ReactNode {
   );
 }
 
-export function LessonSubject({ item }: Props): ReactNode {
+/** `children` are tags, which keep to the right of the name while there is room. */
+type SubjectProps = Props & { namesGroup?: boolean; children: ReactNode };
+
+export function LessonSubject({ item, namesGroup, children }: SubjectProps): ReactNode {
   const { value, usual } = item.subject;
+  const group = namesGroup && (item.group ?? item.teacher)?.value;
+  const longestWord = Math.max(...value.split(' ').map((word) => word.length));
+  const flexBasis = Math.max(longestWord, SHORTEST_NAME) * LETTER_WIDTH * useTextScale();
   return (
-    <SubjectName name={value} hue={item.hue} struck={isCancelled(item)}>
-      {usual && (
-        <>
-          {' '}
-          <Usual text={usual} />
-        </>
-      )}
-    </SubjectName>
+    <Row style={styles.line}>
+      <View style={[styles.name, { flexBasis }]}>
+        <SubjectName name={value} hue={item.hue} struck={isCancelled(item)}>
+          {usual && ' '}
+          {usual && <Usual text={usual} />}
+          {group && <Text variant="small" color="muted">{` ${group}`}</Text>}
+        </SubjectName>
+      </View>
+      {children}
+    </Row>
   );
 }
 
@@ -52,3 +66,8 @@ export function LessonDetails({ item }: Props): ReactNode {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'flex-end', columnGap: 6 },
+  name: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -21,24 +21,27 @@ import { LessonTags } from './LessonTags';
 const SIGN_WIDTH = 8.5;
 const LARGEST_PERIOD_SCALE = 1.3;
 
-type LessonProps = { item: PageLesson; bell?: BellState; time?: string; detailed?: boolean };
+type LessonProps = {
+  item: PageLesson;
+  bell?: BellState;
+  time?: string;
+  hasTwin: boolean;
+  detailed?: boolean;
+};
 
-function ListedLesson({ item, bell, time, detailed }: LessonProps): ReactNode {
+function ListedLesson({ item, bell, time, hasTwin, detailed }: LessonProps): ReactNode {
   const styles = useStyles();
   return (
     <>
       <View role="group" aria-label={spokenLesson(item, bell)} accessible>
-        <Row spread>
-          <LessonSubject item={item} />
-          <Row style={styles.end}>
-            <LessonTags item={item} bell={bell} namesRoom={!detailed} />
-            {time && (
-              <Text variant="small" color="muted">
-                {time}
-              </Text>
-            )}
-          </Row>
-        </Row>
+        <LessonSubject item={item} namesGroup={hasTwin && !detailed}>
+          <LessonTags item={item} bell={bell} namesRoom={!detailed} />
+          {time && (
+            <Text variant="small" color="muted">
+              {time}
+            </Text>
+          )}
+        </LessonSubject>
         {detailed && <LessonDetails item={item} />}
       </View>
       {detailed && item.lesson?.note && (
@@ -84,6 +87,9 @@ function ListedPeriod({
             key={item.key}
             item={item}
             bell={item === on ? bell : undefined}
+            hasTwin={period.lessons.some(
+              (own) => own !== item && own.subject.value === item.subject.value,
+            )}
             time={index === 0 ? time : undefined}
             detailed={detailed}
           />
@@ -131,7 +137,6 @@ const useStyles = themedStyles((colors) => ({
   current: { marginHorizontal: -14, paddingHorizontal: 14, backgroundColor: colors.note },
   period: { paddingTop: 2 },
   lessons: { flex: 1, gap: space.xs },
-  end: { marginLeft: 'auto' },
   // The ticks keep their full height but lend the card back their empty edges.
   work: { marginTop: -space.md, marginBottom: -10 },
 }));

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { DayOffCard } from '@/components/diary/DayOffCard';
+import { ChoiceLink } from '@/components/subjects/ChoiceLink';
 import { Note } from '@/components/ui/Note';
 import type { SchoolDate } from '@/core/api/common';
 import { weekNotes } from '@/core/rules/day-labels';
 import type { Diary } from '@/core/rules/diary';
+import { needsChoice } from '@/core/rules/page';
 import { weekGrid } from '@/core/rules/week-grid';
 import { mondayOf, nearestInYear } from '@/core/schedule/calendar';
 
@@ -31,6 +33,7 @@ export function WeekView({ diary, date, onTurn }: Props): ReactNode {
           {note}
         </Note>
       ))}
+      {grid.days.some(({ page }) => needsChoice(page)) && <ChoiceLink />}
       <WeekGrid grid={grid} />
     </>
   );

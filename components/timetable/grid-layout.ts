@@ -14,8 +14,8 @@ const BAND = 18;
 const MARGIN = 34;
 const NARROWEST_DAY = 48;
 const DAY_OFF = 30;
-const ROW = { usual: 54, amongMany: 30 };
-const MANY_ROWS = 10;
+/** Rows share about a screen's height, within these bounds. */
+const ROW = { lowest: 30, highest: 56, all: 420 };
 export const GRID_GAP = 3;
 
 export type CellLine = { text: string; isName: boolean; isStruck?: boolean };
@@ -50,7 +50,7 @@ function cellLines(
     lessons.every((item) => isCancelled(item) || shortSubject(schedule, item) !== subject);
   const heading =
     names.length > 2
-      ? name(`${lessons.length} groups`, 2)
+      ? [...name(String(lessons.length), 1), ...name('groups', 1)]
       : names.flatMap((subject) => name(subject, 4 - names.length, isOff(subject)));
   if (lessons.every(isCancelled)) return [...heading, ...note('Off')];
 
@@ -99,6 +99,7 @@ export function gridLayout(
 
   const rows: Box[] = [];
   const bands: GridLayout['bands'] = [];
+  const usual = Math.min(Math.max(ROW.all / grid.rows.length, ROW.lowest), ROW.highest);
   let top = 0;
   for (const [index, { breakAbove }] of grid.rows.entries()) {
     const own = cells.filter(({ firstRow, lastRow }) => firstRow <= index && index <= lastRow);
@@ -111,9 +112,7 @@ export function gridLayout(
       ({ lines, firstRow, lastRow }) =>
         (lines.length * LINE + CELL_PADDING) / (lastRow - firstRow + 1),
     );
-    const height = Math.ceil(
-      Math.max(grid.rows.length < MANY_ROWS ? ROW.usual : ROW.amongMany, ...needs) * textScale,
-    );
+    const height = Math.ceil(Math.max(usual, ...needs) * textScale);
     rows.push({ top, height });
     top += height + GRID_GAP;
   }

@@ -22,6 +22,8 @@ type Props = TouchableProps & {
   icon?: IconName;
   /** A small pill in place of a full-size button. */
   small?: boolean;
+  /** In a header: small, and its text grows less. */
+  pinned?: boolean;
   busy?: boolean;
 };
 
@@ -29,7 +31,8 @@ export function Button({
   label,
   kind = 'primary',
   icon,
-  small,
+  pinned,
+  small = pinned,
   busy,
   disabled,
   style,
@@ -47,7 +50,12 @@ export function Button({
     >
       {busy && <Spinner color={ink} aria-hidden />}
       {icon && !busy && <Icon name={icon} size={small ? 16 : 18} color={ink} />}
-      <Text variant={small ? 'smallStrong' : 'strong'} color={ink} centered style={styles.label}>
+      <Text
+        variant={pinned ? 'pinnedStrong' : small ? 'smallStrong' : 'strong'}
+        color={ink}
+        centered
+        shrink
+      >
         {label}
       </Text>
       {children}
@@ -59,7 +67,6 @@ const useStyles = themedStyles((colors) => ({
   button: { ...row, justifyContent: 'center', gap: 6, paddingVertical: space.xs, maxWidth: '100%' },
   large: { minHeight: 52, borderRadius: radius.control, paddingHorizontal: space.lg },
   small: { borderRadius: radius.pill, paddingHorizontal: 14 },
-  label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.cardEdge, backgroundColor: colors.surface },
   danger: { backgroundColor: colors.badTint },

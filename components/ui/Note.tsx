@@ -8,20 +8,27 @@ import { useTints } from '@/src/theme/tints';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type Props = Pick<ViewProps, 'role'> & { tone: Tone; icon?: IconName; children: string };
+type Props = Pick<ViewProps, 'role'> & {
+  tone: Tone;
+  icon?: IconName;
+  /** It stays over the page, so its text grows less. */
+  pinned?: boolean;
+  children: string;
+};
 
 /** A tinted line of news about the screen it is on. */
 export function Note({
   tone,
   icon = 'information-circle-outline',
   role,
+  pinned,
   children,
 }: Props): ReactNode {
   const tints = useTints();
   return (
     <View role={role} style={[styles.note, tints[tone]]}>
       <Icon name={icon} size={16} color={tone} />
-      <Text variant="smallStrong" color={tone} style={styles.text}>
+      <Text variant={pinned ? 'pinnedStrong' : 'smallStrong'} color={tone} shrink>
         {children}
       </Text>
     </View>
@@ -37,5 +44,4 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: space.md,
   },
-  text: { flexShrink: 1 },
 });

@@ -61,8 +61,8 @@ export function blankLabel(
   { lessons }: Period<PageLesson>,
   item: PageLesson,
 ): string | undefined {
-  if (item !== lessons.findLast((own) => own.entries.length === 0 && !isCancelled(own)))
-    return undefined;
+  const last = lessons.findLast((own) => own.entries.length === 0 && !isCancelled(own));
+  if (item !== last) return undefined;
   return isDownloaded ? 'No entry yet' : 'Not downloaded yet';
 }
 

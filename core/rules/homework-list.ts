@@ -1,8 +1,9 @@
 import type { SchoolDate } from '@/core/api/common';
-import { comingSchoolDay, isAfterLastBell } from '@/core/schedule/bells';
+import { comingSchoolDay, currentSchoolDay, isAfterLastBell } from '@/core/schedule/bells';
 import { addDays } from '@/core/schedule/calendar';
 import type { SchoolTime } from '@/core/schedule/clock';
 
+import { comingDay } from './date-labels';
 import type { Diary } from './diary';
 import { homeworkSince, type Homework } from './homework';
 
@@ -15,8 +16,8 @@ export type HomeworkList = {
   pending: Homework[];
   /** The last fortnight's, latest first. */
   past: Homework[];
-  /** The school day to pack for, and the pending work that is due by then. */
-  coming: { date: SchoolDate; work: Homework[] } | undefined;
+  /** The school day to pack for and its work, with the day in words: "by tomorrow". */
+  coming: { date: SchoolDate; work: Homework[]; when: string } | undefined;
 };
 
 export function dueBy(work: Homework[], date: SchoolDate): Homework[] {
@@ -28,6 +29,19 @@ export function firstOpenDay({ schedule }: Diary, now: SchoolTime): SchoolDate {
   return isAfterLastBell(schedule, now) ? addDays(now.date, 1) : now.date;
 }
 
+function comingWork(
+  { schedule }: Diary,
+  pending: Homework[],
+  now: SchoolTime,
+): HomeworkList['coming'] {
+  const date = comingSchoolDay(schedule, now);
+  if (!date) return undefined;
+  // Today's work went to school this morning, so it is not part of what there is to pack.
+  const isAtSchool = currentSchoolDay(schedule, now) !== date;
+  const work = dueBy(pending, date).filter(({ due }) => !isAtSchool || due !== now.date);
+  return { date, work, when: `${isAtSchool ? 'for' : 'by'} ${comingDay(date, now.date)}` };
+}
+
 export function homeworkList(diary: Diary, now: SchoolTime): HomeworkList {
   const openDay = firstOpenDay(diary, now);
   const oldestUndated = addDays(now.date, -UNDATED_DAYS);
@@ -36,10 +50,9 @@ export function homeworkList(diary: Diary, now: SchoolTime): HomeworkList {
 
   const listed = homeworkSince(diary, addDays(now.date, -PAST_DAYS));
   const pending = listed.filter(isPending);
-  const date = comingSchoolDay(diary.schedule, now);
   return {
     pending,
     past: listed.filter((homework) => !isPending(homework)).reverse(),
-    coming: date === undefined ? undefined : { date, work: dueBy(pending, date) },
+    coming: comingWork(diary, pending, now),
   };
 }

@@ -1,4 +1,5 @@
 import type { SchoolDate } from '@/core/api/common';
+import type { Slot } from '@/core/api/timetable';
 import { onceForEach } from '@/core/collections';
 import { monthOf } from '@/core/schedule/calendar';
 import {
@@ -87,19 +88,15 @@ export const diaryPage = onceForEach((diary: Diary, date: SchoolDate): DiaryPage
   return { schedule, date, isDownloaded, rows: timetabled.length > 0 ? rows : [], other, alsoDue };
 });
 
-/** Whether the row has a course that runs beside another, and that the family has not decided on. */
-export function needsChoice(page: DiaryPage, period: Period<PageLesson>): boolean {
-  const day = lessonsOf(page).flatMap(({ lesson }) =>
-    lesson && isOptional(lesson.slot) ? lesson.slot : [],
-  );
-  return period.lessons.some(
-    ({ lesson }) =>
-      lesson &&
-      isOptional(lesson.slot) &&
-      !(courseKey(lesson.slot) in page.schedule.choices) &&
-      day.some(
-        (slot) => courseKey(slot) !== courseKey(lesson.slot) && overlapInTime(slot, lesson.slot),
-      ),
+/** Whether the page, or one row of it, has an undecided course that runs beside another. */
+export function needsChoice(page: DiaryPage, period?: Period<PageLesson>): boolean {
+  const optional = (lessons: PageLesson[]): Slot[] =>
+    lessons.flatMap(({ lesson }) => lesson?.slot ?? []).filter(isOptional);
+  const day = optional(lessonsOf(page));
+  return (period ? optional(period.lessons) : day).some(
+    (own) =>
+      !(courseKey(own) in page.schedule.choices) &&
+      day.some((slot) => courseKey(slot) !== courseKey(own) && overlapInTime(slot, own)),
   );
 }
 

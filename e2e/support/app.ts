@@ -25,8 +25,12 @@ export class App {
     return this.page.getByText(text, { exact: typeof text === 'string' }).and(reachable);
   }
 
-  period(number) {
-    return this.role('group', `Period ${number}`);
+  period(first, last) {
+    return this.role('group', last ? `Period ${first} to ${last}` : `Period ${first}`);
+  }
+
+  async expectStudent(name) {
+    await expect(this.button(new RegExp(`^Switch student, showing ${name}`))).toBeVisible();
   }
 
   get date() {
@@ -112,6 +116,16 @@ export class App {
 
   async expectTheme(scheme) {
     await expect(this.role('main')).toHaveCSS('background-color', GROUNDS[scheme]);
+  }
+
+  /** A long list draws a row only when it comes near. */
+  async scrollTo(row) {
+    await this.page.mouse.move(195, 600);
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 400);
+      await expect(row).toBeVisible({ timeout: 100 });
+    }).toPass({ intervals: [50] });
+    await row.click({ trial: true });
   }
 
   /** Moves a real finger, so that the browser's own scrolling and snapping run. */

@@ -22,7 +22,7 @@ export class Office {
   }
 
   load(records) {
-    return this.call('PUT', '/school/records', records);
+    return this.call('PUT', '/school/records?partial=true', records);
   }
 
   async requests() {

@@ -87,6 +87,16 @@ export function links(accountId, ...studentIds) {
   return studentIds.map((studentId) => ({ accountId, studentId, relation: 'parent' }));
 }
 
+/** Records that leave the parent these children and no others. */
+export function onlyLinkedTo(...studentIds) {
+  const own = { accountId: 'asha', studentId: 'asha', relation: 'self' };
+  const others = CHILDREN.filter(({ id }) => !studentIds.includes(id));
+  return {
+    links: [own, ...links('parent', ...studentIds).map((link) => ({ ...link, restore: true }))],
+    deleted: { links: others.map(({ id }) => ({ accountId: 'parent', studentId: id })) },
+  };
+}
+
 export function mapleSchool() {
   return {
     school: {

@@ -28,12 +28,26 @@ export async function tour(app, office, visit) {
   await app.button('Sign out').click();
   await app.submitSignIn('parent@riverside.example', PASSWORD);
   await app.downloaded();
-  await stop('dashboard', app.text('Latest remark'));
 
   await app.tab('Diary');
-  await app.role('checkbox').first().click();
-  await page.mouse.wheel(0, -2000);
+  await app.button('Choose in My subjects').scrollIntoViewIfNeeded();
+  await stop('parallel-lessons', app.button('Choose in My subjects'));
+  await app.button('Choose in My subjects').click();
+  await app
+    .role('checkbox', /^French/)
+    .first()
+    .click();
+  await stop('subjects', app.text('Chosen'));
+  await app.button('Back').click();
+  await app.period(1).evaluate((row) => row.scrollIntoView({ block: 'end' }));
   await stop('diary', app.period(1));
+  await app.button('Next day').click();
+  await app.role('checkbox').last().click();
+  await app.text(/usually/).evaluate((note) => note.scrollIntoView({ block: 'end' }));
+  await stop('diary-tomorrow', app.text('Cancelled'));
+  await app.button('Topics for this test').click();
+  await stop('test-topics', app.text(/topics? since/));
+  await app.button('Back').click();
   await app.openSwitcher();
   await stop('switcher', app.role('dialog'));
   await app.button("Everyone's homework").click();
@@ -43,8 +57,6 @@ export async function tour(app, office, visit) {
   await app.role('searchbox').fill('read');
   await stop('search', app.text(/^\d+ results?$/));
   await app.button('Back').click();
-  await app.button(/^Due this day/).click();
-  await stop('due-this-day', app.text(/^set /));
   await app.date.click();
   await stop('date-picker', app.text('January 2027'));
   await app.button('Sunday 10 January 2027').click();
@@ -98,4 +110,7 @@ export async function tour(app, office, visit) {
   await page.clock.fastForward(9000);
   await app.more('Settings');
   await stop('settings', app.button('Sign out'));
+  await page.clock.fastForward('07:40:00');
+  await app.tab('Dashboard');
+  await stop('dashboard', app.text('Good evening'));
 }
