@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 
 import { HomeworkList } from '@/components/homework/HomeworkList';
 import { ToDoLabel } from '@/components/homework/ToDoLabel';
@@ -15,19 +16,19 @@ type Props = NativeStackScreenProps<DiaryStackParams, 'Homework'>;
 export function HomeworkScreen({ navigation, route }: Props): ReactNode {
   const { students } = useFamily();
   const student = useStudent();
+  const isFocused = useIsFocused();
   const hasSiblings = students.length > 1;
   const isEveryone = hasSiblings && route.params?.who === 'everyone';
   const shown = isEveryone ? students : [student];
   const lists = useHomeworkLists(shown);
 
   // Choosing a child in the switcher asks for that child's list. Opening their page does not.
-  useEffect(() => {
-    if (!isEveryone) return;
+  useLayoutEffect(() => {
+    if (!isEveryone || !isFocused) return;
     return usePreferences.subscribe((now, before) => {
-      if (now.activeStudentId !== before.activeStudentId && navigation.isFocused())
-        navigation.setParams({ who: undefined });
+      if (now.activeStudentId !== before.activeStudentId) navigation.setParams({ who: undefined });
     });
-  }, [isEveryone, navigation]);
+  }, [isEveryone, isFocused, navigation]);
 
   const show = (studentId: string | null): void => {
     navigation.setParams({ who: studentId ? undefined : 'everyone' });

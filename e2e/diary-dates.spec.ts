@@ -120,7 +120,7 @@ test.describe('in the summer', () => {
     });
     await expect(app.text('A fresh start')).toBeInViewport();
     await app.tab('Dashboard');
-    await expect(app.button(/^Homework due/)).toHaveText('Homework due11 by Monday');
+    await expect(app.button(/^Homework due/)).toHaveText('Homework due11 for Monday');
     await expect(app.button(/^Attendance/)).toContainText('No attendance yet');
     await expect
       .poll(() => page.evaluate(() => Object.keys(localStorage).join()))

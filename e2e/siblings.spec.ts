@@ -48,7 +48,7 @@ test('eight children scroll, and those who share a name can be told apart', asyn
 test('a switch keeps the tab and the date, and outlasts a restart', async ({ app, page }) => {
   await app.signIn('/diary/2027-01-13');
   await app.switchTo('Cara Rao');
-  await expect(app.date).toContainText('Wednesday 13 January');
+  await expect(app.date).toContainText('Wednesday 13 Jan');
   await expect(app.period(1)).toContainText('Counting');
   await page.reload();
   await expect(app.period(1)).toContainText('Counting');

@@ -59,7 +59,7 @@ test("a theme change keeps the user's place", async ({ app, page }) => {
   await app.role('radio', 'Dark').click();
   await app.tab('Diary');
   await app.expectTheme('dark');
-  await expect(app.date).toContainText('Wednesday 13 January');
+  await expect(app.date).toContainText('Wednesday 13 Jan');
   await expect(app.period(6)).toBeInViewport();
 });
 

@@ -38,6 +38,6 @@ test('the Day view moves through the week, and a day off says so', async ({ app 
   await expect(app.role('group', /, now$/)).toContainText('Science');
   await app.button(/^Saturday 16 January/).click();
   await app.button('Next school day: Mon 18 Jan').click();
-  await expect(app.role('listitem')).toHaveCount(6);
+  await expect(app.role('group', /^Period/)).toHaveCount(6);
   await expect(app.role('group', /, now$/)).toHaveCount(0);
 });
