@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { DiskFullError, isDiskFull } from '../db/disk-full';
 import { describeSource, existingSourceOf, type DatabaseOptions } from './database';
 
 // One read transaction. SQLite's page-by-page backup starts again whenever the server writes.
@@ -50,7 +51,8 @@ export function backup(file: string, options: DatabaseOptions): void {
     if ('file' in source) copySqlite(source.file, copy);
     else dumpPostgres(source.url, copy);
     renameSync(copy, target);
-  } catch (cause) {
+  } catch (error) {
+    const cause = isDiskFull(error) ? new DiskFullError(error) : error;
     throw new Error(`Cannot back up ${describeSource(source)}`, { cause });
   } finally {
     rmSync(scratch, { recursive: true });

@@ -9,7 +9,7 @@ export function healthRoute(api: Api, { db }: Services): void {
     '/health',
     {
       config: PUBLIC,
-      // The app's reachability check asks with HEAD.
+      // Monitors often ask with HEAD.
       exposeHeadRoute: true,
       schema: {
         summary: 'Whether the database answers',
