@@ -19,6 +19,11 @@ export function parseHost(text: string): string {
   throw new InvalidArgumentError('Use an address such as 127.0.0.1.');
 }
 
+export function parseDate(text: string): string {
+  if (isSchoolDate(text)) return text;
+  throw new InvalidArgumentError('Use a date such as 2027-02-01.');
+}
+
 export function parseInstant(text: string): Date {
   if (isSchoolDate(text.slice(0, 10)) && text[10] === 'T' && !Number.isNaN(Date.parse(text))) {
     return new Date(text);

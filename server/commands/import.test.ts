@@ -94,7 +94,7 @@ describe.concurrent('import', () => {
     truncateSync(path.join(diary.folder, diary.write('entries.csv', '')), 101 * 2 ** 20);
 
     expect(await refusal('elm', `${EXAMPLES}/csv`)).toContain('No school is enrolled');
-    expect(await refusal('oakfield', diary.write('slots.xlsx', ''))).toContain('is not a .csv');
+    expect(await refusal('oakfield', diary.write('slots.txt', ''))).toContain('Is not a .csv');
     expect(await refusal('oakfield', 'entries.csv')).toContain('entries.csv is over 100 MB');
   });
 });

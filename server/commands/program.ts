@@ -2,16 +2,19 @@ import { Command, Option } from 'commander';
 
 import { version } from '@/package.json';
 
-import { DATE_ORDERS } from '../readers/csv/date-order';
+import { DATE_ORDERS } from '../readers/table/date-order';
 import * as parse from './arguments';
 
 const IMPORT_HELP = `
-CSV files are named after their lists: school, accounts, students, links, teachers,
-slots, entries, holidays, attendance, remarks. deleted-students.csv and so on remove rows.
+Files and sheets are named after their lists: school, accounts, students, links, teachers,
+slots, entries, changes, holidays, weeks, specialDays, attendance, remarks.
+deleted-students.csv and so on remove rows.
 Nothing is loaded if any row is wrong, and loading the same files again changes nothing.
 
 Examples:
   school-diary import oakfield ./export --dry-run
+  school-diary import oakfield ./export --complete
+  school-diary import oakfield timetable.xml --from 2027-02-01
   school-diary import oakfield entries.csv attendance.csv --date-order dmy
   school-diary import oakfield records.json`;
 
@@ -94,7 +97,15 @@ export function createProgram(): Command {
       '<paths...>',
       'one JSON records document, or CSV, Excel, Untis and aSc files and folders of them',
     )
-    .option('--dry-run', 'check and count, but change nothing')
+    .option('--dry-run', 'check and report, but change nothing')
+    .addOption(
+      new Option('--partial', 'keep the students, accounts and slots left out').conflicts(
+        'complete',
+      ),
+    )
+    .option('--complete', 'withdraw the students, accounts and slots left out')
+    .option('--withdraw-many', 'confirm a withdrawal that looks like a cut-off file')
+    .option('--from <date>', "an Untis or aSc timetable's first day; else today", parse.parseDate)
     .addOption(new Option('--date-order <order>', 'how to read 03/04/2027').choices(DATE_ORDERS))
     .option('--encoding <name>', "the files' text encoding", parse.parseEncoding, 'utf-8')
     .option('--ignore-column <[file:]name>', 'leave this column out; repeatable', parse.collect)

@@ -1,11 +1,14 @@
 import type { InClass, SchoolClass } from './tables';
 
+/** As a document's row gives it. */
+export type NamedClass = { className?: string | null; section?: string | null };
+
 /**
  * The same for every spelling of one class: `8` `A`, `08` `a`, and `08a` with no section.
  * It is stored, so a change here needs a migration.
  */
-export function classKey({ className, section }: SchoolClass): string {
-  return `${className} ${section}`
+export function classKey({ className, section }: NamedClass): string {
+  return `${className ?? ''} ${section ?? ''}`
     .normalize('NFC')
     .toLowerCase()
     .replace(/(?<=[\p{L}\d])[-./_](?=[\p{L}\d])/gu, ' ')
@@ -14,8 +17,12 @@ export function classKey({ className, section }: SchoolClass): string {
     .trim();
 }
 
-export function inClass({ className, section }: SchoolClass): InClass {
-  return { className, section, classKey: classKey({ className, section }) };
+export function inClass(named: NamedClass): InClass {
+  return {
+    className: named.className ?? '',
+    section: named.section ?? '',
+    classKey: classKey(named),
+  };
 }
 
 export function classLabel({ className, section }: SchoolClass): string {
@@ -25,6 +32,10 @@ export function classLabel({ className, section }: SchoolClass): string {
 /** The students that a slot or an entry is limited to, or null if it is for the whole class. */
 export function takersOf(row: { studentIds: string | null }): string[] | null {
   return row.studentIds === null ? null : (JSON.parse(row.studentIds) as string[]);
+}
+
+export function storedTakers(ids: readonly string[] | null | undefined): string | null {
+  return ids ? JSON.stringify([...new Set(ids)].sort()) : null;
 }
 
 export function isTakenBy(takers: readonly string[] | null, studentId: string): boolean {

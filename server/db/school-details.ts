@@ -8,7 +8,7 @@ import type { SchoolScope, Span } from './tables';
 
 export type WeekForm = Omit<WeekPattern, keyof Span> & Span;
 
-export type SchoolDetails = Omit<School, 'utcOffsets'> & {
+export type SchoolDetails = Omit<School, 'utcOffsets' | 'workingDays' | keyof AcademicYear> & {
   googleDomains: string[];
   textFormat: 'plain' | 'html';
   /** Every year that the school has sent, oldest first. Never empty. */

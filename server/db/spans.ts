@@ -8,6 +8,14 @@ export const EARLIEST = '0000-01-01';
 export const LATEST = '9999-12-31';
 export const ALWAYS: Span = { validFrom: EARLIEST, validTo: LATEST };
 
+export function onwardsFrom(validFrom: SchoolDate): Span {
+  return { validFrom, validTo: LATEST };
+}
+
+export function oneDay(date: SchoolDate): Span {
+  return { validFrom: date, validTo: date };
+}
+
 export function spanOfYear(year: AcademicYear): Span {
   return { validFrom: year.academicYearStart, validTo: year.academicYearEnd };
 }

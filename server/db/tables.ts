@@ -105,9 +105,11 @@ export type Tables = AccountTables &
       teacherId: string | null;
       createdAt: Instant;
       readAt: Instant | null;
+      /** When its child, category or text last changed. An earlier reading does not count. */
+      rewrittenAt: Instant | null;
+      /** Set while a remark that is dated ahead waits for its notice. */
+      noticeAt: Instant | null;
     };
-    /** Remarks dated after their load, whose notice is due on `date`. */
-    waitingRemarks: Identified & { date: SchoolDate };
     remarkReads: InSchool & { remarkId: string; accountId: string; readAt: Instant };
   };
 

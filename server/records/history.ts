@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { SchoolDate } from '@/core/api/common';
 import { compareText, sameFields } from '@/core/collections';
 import { addDays } from '@/core/schedule/calendar';
@@ -31,19 +33,37 @@ export function without<T extends Span>(history: readonly T[], gap: Span): T[] {
   });
 }
 
-function withForm<T extends Span>(history: readonly T[], added: T): T[] {
+/** Makes a history of forms that do not overlap. */
+export function historyOf<T extends Span>(forms: readonly T[]): T[] {
   const joined: T[] = [];
-  for (const form of inDateOrder([...without(history, added), added])) {
+  for (const form of inDateOrder(forms)) {
     const last = joined.at(-1);
     const longer = last && { ...last, validTo: form.validTo };
     const continues =
       longer &&
       addDays(last.validTo, 1) === form.validFrom &&
-      sameFields(longer, { ...form, validFrom: last.validFrom });
+      isDeepStrictEqual(longer, { ...form, validFrom: last.validFrom });
     if (continues) joined[joined.length - 1] = longer;
     else joined.push(form);
   }
   return joined;
+}
+
+export function withForm<T extends Span>(history: readonly T[], added: T): T[] {
+  return historyOf([...without(history, added), added]);
+}
+
+/** The history with its forms altered on those dates only. */
+export function alteredOn<T extends Span>(
+  history: readonly T[],
+  dates: Span,
+  alter: (form: T) => Partial<T>,
+): T[] {
+  const altered = history.flatMap((form) => {
+    const shared = overlap(form, dates);
+    return shared ? [{ ...form, ...alter(form), ...shared }] : [];
+  });
+  return historyOf([...without(history, dates), ...altered]);
 }
 
 /** Ends the form that applies on the date there. Forms that begin later stay. */

@@ -1,6 +1,7 @@
 import { groupBy, keyOf } from '@/core/collections';
 
 import { rowKey } from '../db/bulk';
+import { classKey } from '../db/classes';
 import { LIST_NAMES } from './document';
 import type { ListName, Records, Row } from './document';
 import { inDateOrder } from './history';
@@ -9,12 +10,14 @@ import type { Problems } from './problems';
 const KEY_FIELD: Partial<Record<ListName, string>> = {
   links: 'studentId',
   holidays: 'date',
+  weeks: 'date',
+  specialDays: 'date',
   attendance: 'date',
 };
 
 function recordKey(list: ListName, row: string | Record<string, unknown>): string {
   if (typeof row === 'string') return row;
-  if (list === 'holidays') return keyOf(row.date, row.className, row.section);
+  if (list === 'holidays') return keyOf(row.date, classKey(row));
   return 'id' in row ? String(row.id) : rowKey(list, row);
 }
 
@@ -27,6 +30,8 @@ function checkList(records: Records, list: ListName, schoolId: string, problems:
     if ((row.schoolId ?? schoolId) !== schoolId) {
       problems.add(list, index, 'schoolId', `Must be "${schoolId}", the school being loaded`);
     }
+    // Which lesson a change names is known only once the slots are.
+    if (list === 'changes') return;
     const record = recordKey(list, row);
     if (deleted.has(record)) problems.add(list, index, field, `Is also in deleted.${list}`);
 

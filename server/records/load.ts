@@ -1,89 +1,51 @@
-import type { SchoolDate } from '@/core/api/common';
-
 import type { Database, SchoolWrite } from '../db/database';
-import { findSchoolDetails } from '../db/school-details';
-import { spanOfYear } from '../db/spans';
-import { dateAt, realClock } from '../db/time';
+import { realClock } from '../db/time';
 import type { Clock } from '../db/time';
-import type { Load } from './context';
-import type { ListName } from './document';
-import { Effects } from './effects';
-import { loadAccounts } from './lists/accounts';
-import { loadAttendance } from './lists/attendance';
-import { loadEntries } from './lists/entries';
-import { loadHolidays } from './lists/holidays';
-import { loadLinks } from './lists/links';
-import { loadRemarks } from './lists/remarks';
-import { loadSchool, mergeSchool } from './lists/school';
-import { loadSlots } from './lists/slots';
-import { loadStudents } from './lists/students';
-import { loadTeachers } from './lists/teachers';
-import { raiseLoadEvents } from './load-events';
+import { applyPlan } from './apply';
+import type { Intent } from './context';
+import { raiseLoadEvents } from './events/load-events';
+import { timetableNotices } from './events/timetable-notices';
 import { parseRecords } from './parse';
 import { passwordHashesFor } from './password-hashes';
-import { Problems } from './problems';
-import { changedAnything, emptyResult } from './result';
+import { changesAnything } from './plan/plan';
+import { planLoad } from './plan/plan-load';
+import type { Prepared } from './plan/plan-load';
+import { findAccessChanges } from './report/access';
+import { resultOf } from './report/result-of';
 import type { LoadProgress, LoadResult } from './result';
+import { judgePlan } from './rules/judge';
 
 export type { LoadProgress, LoadResult };
 
-export type LoadOptions = {
+export type LoadOptions = Intent & {
   now?: Clock;
-  /** Checks and counts everything, and keeps nothing. */
+  /** Plans, judges and reports, and writes nothing. */
   dryRun?: boolean;
-  /** The fields that each list's file has no column for. A stored record keeps their values. */
-  absentFields?: Partial<Record<ListName, string[]>>;
-  /** The document holds a timetable program's export, which replaces the last from today or `from`. */
-  timetable?: { source: 'untis' | 'asc'; from?: SchoolDate };
   onProgress?: (progress: LoadProgress) => void;
 };
 
-/** A list comes after those that it refers to. */
-const STEPS: [ListName, (load: Load) => Promise<void>][] = [
-  ['teachers', loadTeachers],
-  ['students', loadStudents],
-  ['slots', loadSlots],
-  ['entries', loadEntries],
-  ['holidays', loadHolidays],
-  ['attendance', loadAttendance],
-  ['remarks', loadRemarks],
-  ['accounts', loadAccounts],
-  ['links', loadLinks],
-];
+/** Thrown to give up a transaction that has nothing to keep. */
+class Unwritten extends Error {
+  readonly result: LoadResult;
 
-/** Thrown to roll back a load that is sound but is not to be kept. */
-class Discard extends Error {}
-
-type Prepared = Pick<Load, 'records' | 'passwordHashes' | 'result' | 'onProgress'>;
-
-async function apply(write: SchoolWrite, prepared: Prepared, now: Date): Promise<void> {
-  const stored = await findSchoolDetails(write);
-  const school = mergeSchool(stored, prepared.records);
-  const load: Load = {
-    ...write,
-    ...prepared,
-    now,
-    today: dateAt(school.timeZone, now),
-    year: spanOfYear(school),
-    problems: new Problems(),
-    effects: new Effects(),
-  };
-
-  await loadSchool(load, stored, school);
-  for (const [list, step] of STEPS) {
-    await step(load);
-    const total = load.records[list]?.length;
-    if (total) load.onProgress({ list, done: total, total });
+  constructor(result: LoadResult) {
+    super();
+    this.result = result;
   }
-  load.problems.throwIfAny();
-  if (!changedAnything(load.result)) throw new Discard();
+}
 
-  if (stored) await raiseLoadEvents(load);
-  await write.sql
-    .updateTable('schools')
-    .set({ revision: write.sequence })
-    .where('id', '=', write.schoolId)
-    .execute();
+async function run(write: SchoolWrite, prepared: Prepared, dryRun: boolean): Promise<LoadResult> {
+  const load = await planLoad(write, prepared);
+  const access = await findAccessChanges(load);
+  await judgePlan(load, access);
+  const result = await resultOf(load, access);
+  if (dryRun || !changesAnything(load)) throw new Unwritten(result);
+
+  // A school's first load is news to nobody.
+  const notices = load.storedSchool && (await timetableNotices(load));
+  await applyPlan(load);
+  if (notices) await raiseLoadEvents(load, access, notices);
+  return result;
 }
 
 /**
@@ -103,19 +65,17 @@ export async function loadRecords(
 async function loadParsed(
   db: Database,
   schoolId: string,
-  records: Load['records'],
-  { now = realClock, dryRun = false, onProgress = () => undefined }: LoadOptions,
+  records: Prepared['records'],
+  { now = realClock, dryRun = false, onProgress = () => undefined, ...intent }: LoadOptions,
 ): Promise<LoadResult> {
   const scope = { sql: db.reader, schoolId };
   const passwordHashes = await passwordHashesFor(scope, records.accounts ?? [], onProgress);
-  const result = emptyResult();
   try {
-    await db.writeSchool(schoolId, async (write) => {
-      await apply(write, { records, passwordHashes, result, onProgress }, now());
-      if (dryRun) throw new Discard();
-    });
+    return await db.writeSchool(schoolId, (write) =>
+      run(write, { records, intent, passwordHashes, onProgress, now: now() }, dryRun),
+    );
   } catch (error) {
-    if (!(error instanceof Discard)) throw error;
+    if (error instanceof Unwritten) return error.result;
+    throw error;
   }
-  return result;
 }

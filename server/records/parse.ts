@@ -2,16 +2,11 @@ import { z } from 'zod';
 
 import { sameFields } from '@/core/collections';
 
-import {
-  deletedRowSchemas,
-  LIST_NAMES,
-  MOST_ITEMS_IN_FIELD,
-  rowSchemas,
-  schoolRowSchema,
-} from './document';
+import { deletedRowSchemas, LIST_NAMES, rowSchemas, schoolRowSchema } from './document';
 import type { ListName, Records } from './document';
 import { checkKeys } from './keys';
 import { documentError, Problems } from './problems';
+import { MOST_ITEMS_IN_FIELD } from './rows';
 
 type Fields = Record<string, unknown>;
 

@@ -2,16 +2,25 @@ import { byId, idsOf } from '@/core/collections';
 
 import { hashPassword, passwordMatches } from '../auth/passwords';
 import { findRows } from '../db/bulk';
-import type { SchoolScope } from '../db/tables';
+import type { SchoolScope, Tables } from '../db/tables';
 import type { Row } from './document';
 import type { LoadProgress } from './result';
 
 /** Half of Node's thread pool. The rest stays free for families who are signing in. */
 const AT_A_TIME = 2;
 
+export function sentPasswordsOf(account: Tables['accounts'] | undefined): string[] {
+  return account ? (JSON.parse(account.sentPasswords) as string[]) : [];
+}
+
+async function hashOf(password: string, sent: readonly string[]): Promise<string> {
+  for (const hash of sent) if (await passwordMatches(hash, password)) return hash;
+  return hashPassword(password);
+}
+
 /**
- * The hash to store for each account that is given a password: the stored one if it still matches,
- * so that loading a password again ends no session. Slow, so it runs before the transaction.
+ * A hash for each account that is given a password: one of its `sentPasswords` if the school has
+ * sent that password before. Slow, so it runs before the transaction.
  */
 export async function passwordHashesFor(
   scope: SchoolScope,
@@ -25,11 +34,7 @@ export async function passwordHashesFor(
   const waiting = given.values();
   async function work(): Promise<void> {
     for (const { id, password } of waiting) {
-      const old = stored.get(id)?.passwordHash;
-      hashes.set(
-        id,
-        old && (await passwordMatches(old, password)) ? old : await hashPassword(password),
-      );
+      hashes.set(id, await hashOf(password, sentPasswordsOf(stored.get(id))));
       onProgress({ list: 'passwords', done: hashes.size, total: given.length });
     }
   }

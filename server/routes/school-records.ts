@@ -6,7 +6,9 @@ import type { Api } from '../http/api';
 import { ApiError } from '../http/api-error';
 import { SCHOOL_KEY } from '../http/authentication';
 import type { Services } from '../http/services';
+import { validatorCompiler } from '../http/validation';
 import { recordsDocumentSchema, recordsProblemSchema } from '../records/document';
+import { loadFlagsSchema, optionsOf } from '../records/flags';
 import { DOCUMENT_BYTES } from '../records/json';
 import { loadResultSchema } from '../records/result';
 import { Uploads } from '../records/uploads';
@@ -25,9 +27,13 @@ export function schoolRecordsRoute(api: Api, { db, now }: Services): void {
     {
       config: SCHOOL_KEY,
       bodyLimit: DOCUMENT_BYTES,
-      validatorCompiler: () => (value) => ({ value }),
+      validatorCompiler: (route) =>
+        route.httpPart === 'body'
+          ? (value) => ({ value })
+          : validatorCompiler({ ...route, schema: loadFlagsSchema }),
       schema: {
         summary: 'Load a records document',
+        querystring: loadFlagsSchema,
         body: recordsDocumentSchema,
         response: {
           200: loadResultSchema,
@@ -35,10 +41,10 @@ export function schoolRecordsRoute(api: Api, { db, now }: Services): void {
         },
       },
     },
-    ({ schoolId, body }) => {
+    ({ schoolId, body, query }) => {
       if (!Buffer.isBuffer(body))
         throw new ApiError('invalid', 'Send the document as application/json.');
-      return uploads.load(schoolId, body);
+      return uploads.load(schoolId, body, optionsOf(query));
     },
   );
 }

@@ -51,7 +51,9 @@ function clientOf(app: FastifyInstance, token?: string) {
     outcome: async (...args: Parameters<typeof call>) => (await call(...args)).outcome,
     get: (url: string) => ok('GET', url),
     post: (url: string, payload?: any, headers = {}) => ok('POST', url, payload, headers),
-    load: (document: any) => ok('PUT', '/school/records', document),
+    /** Partial unless told otherwise: in so small a school, one row looks like a full list. */
+    load: (document: any, query = 'partial=true') =>
+      ok('PUT', `/school/records?${query}`, document),
   };
 }
 

@@ -1,6 +1,5 @@
-import { sql as raw } from 'kysely';
-
-import { classKey, takersOf } from '../classes';
+import { classKey } from '../classes';
+import { dropDeletedMembers } from '../groups';
 import { ALWAYS } from '../spans';
 import type { Sql } from '../tables';
 
@@ -28,23 +27,10 @@ async function fillClassKeys(sql: Sql): Promise<void> {
   }
 }
 
-/** Version 1 left a deleted student's id in groups, for the next child with that id to inherit. */
-async function dropDeletedMembers(sql: Sql): Promise<void> {
-  for (const { id: schoolId } of await sql.selectFrom('schools').select('id').execute()) {
-    const students = sql.selectFrom('students').select('id').where('schoolId', '=', schoolId);
-    const known = new Set((await students.execute()).map(({ id }) => id));
-    for (const table of ['slots', 'entries'] as const) {
-      const groups = sql.selectFrom(table).select('studentIds').where('schoolId', '=', schoolId);
-      for (const group of await groups.distinct().execute()) {
-        const members = takersOf(group) ?? [];
-        if (members.every((id) => known.has(id))) continue;
-        await sql
-          .updateTable(table)
-          .set({ studentIds: JSON.stringify(members.filter((id) => known.has(id))) })
-          .where((eb) => eb.and({ schoolId, ...group }))
-          .execute();
-      }
-    }
+/** Version 1 left a deleted student's id in groups. */
+async function cleanGroups(sql: Sql): Promise<void> {
+  for (const { id } of await sql.selectFrom('schools').select('id').execute()) {
+    await dropDeletedMembers({ sql, schoolId: id });
   }
 }
 
@@ -52,20 +38,20 @@ async function dateSchoolDetails(sql: Sql): Promise<void> {
   for (const school of await sql.selectFrom('schools').select(['id', 'details']).execute()) {
     if (!school.details) continue;
     const old = JSON.parse(school.details) as Record<string, unknown>;
-    const { academicYearStart, academicYearEnd, workingDays } = old;
+    const { academicYearStart, academicYearEnd, workingDays, ...settings } = old;
     const details = JSON.stringify({
-      ...old,
+      ...settings,
       textFormat: 'plain',
       years: [{ academicYearStart, academicYearEnd }],
       weekForms: [{ workingDays, weekNames: [], weeksSkipHolidays: false, weeks: [], ...ALWAYS }],
     });
-    await raw`update schools set details = ${details} where id = ${school.id}`.execute(sql);
+    await sql.updateTable('schools').set({ details }).where('id', '=', school.id).execute();
   }
 }
 
 export const recordsV2 = [
   dateSchoolDetails,
-  dropDeletedMembers,
+  cleanGroups,
 
   ...TABLES_WITH_CLASS.flatMap((table) => addColumns(table, `"classKey" text not null default ''`)),
   fillClassKeys,
@@ -75,6 +61,8 @@ export const recordsV2 = [
   `create index "slotsByClass" on slots ("classKey", "schoolId")`,
   `create index "entriesByClass" on entries ("classKey", "schoolId", date)`,
   `create index "entriesOfGroups" on entries ("schoolId") where "studentIds" is not null`,
+  `create index "entriesByLooseId" on entries (ltrim(lower(id), '0'), "schoolId")`,
+  `create index "remarksByLooseId" on remarks (ltrim(lower(id), '0'), "schoolId")`,
 
   ...addColumns('students', `withdrawn integer not null default 0`),
   ...addColumns(
@@ -97,6 +85,8 @@ export const recordsV2 = [
   ),
   `update slots set "lastPeriod" = period`,
   ...addColumns('entries', `test integer not null default 0`),
+  ...addColumns('remarks', `"rewrittenAt" text`, `"noticeAt" text`),
+  `create index "remarksAwaitingNotice" on remarks ("noticeAt") where "noticeAt" is not null`,
 
   // SQLite cannot change a primary key in place.
   `create table "holidaysV1" as select * from holidays`,
@@ -131,9 +121,4 @@ export const recordsV2 = [
     "schoolId" text not null, "slotId" text not null, "studentId" text not null,
     "validFrom" text not null, "loadedOn" text not null,
     primary key ("slotId", "schoolId", "studentId"), ${OF_STUDENT})`,
-
-  `create table "waitingRemarks" (
-    "schoolId" text not null, id text not null, date text not null,
-    primary key (id, "schoolId"),
-    foreign key ("schoolId", id) references remarks ("schoolId", id) on delete cascade)`,
 ];
