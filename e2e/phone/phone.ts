@@ -119,10 +119,10 @@ class Phone {
     this.library.fireEvent.changeText(await this.screen.findByLabelText(label), value);
   }
 
-  async signIn(email = PARENT) {
+  async signIn(email = PARENT, password = PASSWORD) {
     await this.start();
     await this.type('Email', email);
-    await this.type('Password', PASSWORD);
+    await this.type('Password', password);
     await this.press('button', 'Sign in');
     // The app asks to notify once every year is downloaded.
     await this.until(() => expect(this.device.permission).not.toBe('undetermined'));
@@ -148,16 +148,16 @@ class Phone {
   }
 }
 
-function phoneBetween(before, after, school) {
+function phoneBetween(before, after, school, now = NOW) {
   const phone = new Phone();
   const timeouts = [];
   const { setTimeout } = globalThis;
   // Not a spy, which the testing library would take for fake timers.
   globalThis.setTimeout = (...args) => timeouts[timeouts.push(setTimeout(...args)) - 1];
   before(async () => {
-    jest.useFakeTimers({ now: new Date(NOW), advanceTimers: true, doNotFake: TIMERS });
+    jest.useFakeTimers({ now: new Date(now), advanceTimers: true, doNotFake: TIMERS });
     globalThis.device = newDevice();
-    phone.server = await startDemoServer({ records: [school()], now: NOW });
+    phone.server = await startDemoServer({ records: [school()], now });
     process.env.EXPO_PUBLIC_API_URL = phone.server.url;
   });
   after(async () => {
@@ -176,6 +176,6 @@ export function phoneForEachTest(school = mapleSchool) {
 }
 
 /** One phone and one server for a whole file, which saves starting the app for each test. */
-export function phoneForAllTests(school = mapleSchool) {
-  return phoneBetween(beforeAll, afterAll, school);
+export function phoneForAllTests(school = mapleSchool, now) {
+  return phoneBetween(beforeAll, afterAll, school, now);
 }

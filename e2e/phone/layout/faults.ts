@@ -43,7 +43,8 @@ function spills(line, frame, axes = [ACROSS, DOWN]) {
   if (/Window|Modal/.test(frame.type)) return leaves();
   const { style, parent, paragraph } = frame;
   const isScrolled = parent.type === 'RCTScrollView';
-  const hasEdge = style.overflow === 'hidden' || style.backgroundColor || style.borderWidth;
+  const isPainted = (style.backgroundColor ?? 'transparent') !== 'transparent';
+  const hasEdge = style.overflow === 'hidden' || isPainted || style.borderWidth;
   if ((paragraph || hasEdge || isScrolled || frame.type === 'RCTScrollView') && leaves())
     return true;
   const scrolled = isScrolled && (parent.props.horizontal ? ACROSS : DOWN);

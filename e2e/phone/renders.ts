@@ -1,0 +1,40 @@
+// Listens to React's commits as its own DevTools do. Import this before the app starts.
+
+const COMPONENT_TAGS = { function: 0, class: 1, forwardRef: 11, memo: 15 };
+const PERFORMED_WORK = 1;
+const QUIET_MS = 400;
+
+let renders = [];
+
+function noteRenders(fiber, above) {
+  const { tag, type, flags, alternate } = fiber;
+  const hasRendered = Object.values(COMPONENT_TAGS).includes(tag) && flags & PERFORMED_WORK;
+  const name = hasRendered && (type.displayName ?? (type.render ?? type).name);
+  if (hasRendered) renders.push({ name, startedBy: above || name });
+  if (fiber.child === alternate?.child) return;
+  for (let child = fiber.child; child; child = child.sibling) noteRenders(child, above || name);
+}
+
+globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+  supportsFiber: true,
+  inject: () => 1,
+  onCommitFiberRoot: (_, root) => noteRenders(root.current),
+};
+
+async function untilQuiet() {
+  const { queryClient } = jest.requireActual('@/src/state/query-client');
+  let before;
+  do {
+    before = renders.length;
+    await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
+  } while (renders.length > before || queryClient.isFetching());
+}
+
+/** Each component that the action renders, at once or later, with the topmost one that led to it. */
+export async function rendersOf(action) {
+  await untilQuiet();
+  renders = [];
+  await action();
+  await untilQuiet();
+  return [...renders];
+}
