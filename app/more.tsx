@@ -5,6 +5,7 @@ import { Body } from '@/components/layout/Body';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useStudent } from '@/hooks/use-family';
@@ -19,10 +20,10 @@ function MenuItem({ icon, label, news = 0, onPress }: ItemProps): ReactNode {
   return (
     <Card onPress={onPress} style={styles.item}>
       <Icon name={icon} size={22} color="accent" />
-      <Text variant="strong" fill>
-        {label}
-      </Text>
-      {news > 0 && <Tag tone="info" label={`${news} new`} />}
+      <Row spread style={styles.words}>
+        <Text variant="strong">{label}</Text>
+        {news > 0 && <Tag tone="info" label={`${news} new`} />}
+      </Row>
       <Icon name="chevron-forward" size={18} color="muted" />
     </Card>
   );
@@ -73,4 +74,5 @@ export function MoreScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   item: { ...row, gap: space.md, paddingVertical: 18, borderRadius: radius.row },
+  words: { flex: 1 },
 });

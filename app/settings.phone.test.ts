@@ -34,7 +34,7 @@ test('System hands the choice back to the phone', async () => {
   ]);
 });
 
-test('the keyboard follows the theme, and the form with its button ends above it', async () => {
+test('the keyboard follows the theme, and the form, its button and a toast are above it', async () => {
   await chooseTheme('Dark');
   await phone.press('button', 'Back');
   await phone.press('button', 'Request Remark');
@@ -46,10 +46,19 @@ test('the keyboard follows the theme, and the form with its button ends above it
     persist() {},
     nativeEvent: { layout: { x: 0, y: 0, width: 320, height: 580 } },
   });
-  const event = phone.native.Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-  phone.native.DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 340, height: 300 } });
+  for (const event of ['keyboardWillShow', 'keyboardDidShow'])
+    phone.native.DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 340, height: 300 } });
   await phone.until(() =>
     expect(phone.native.StyleSheet.flatten(frame.props.style).paddingBottom).toBe(240),
   );
   expect(phone.library.within(space).getByRole('button', { name: 'Submit' })).toBeTruthy();
+
+  await phone.press('radio', 'Administration');
+  await phone.type('Subject', 'Bus pass');
+  await phone.type('Message', 'Where do we renew it?');
+  await phone.press('button', 'Submit');
+  let toast = await phone.screen.findByText('Request sent');
+  const bottomOf = ({ props }) => phone.native.StyleSheet.flatten(props.style)?.bottom;
+  while (bottomOf(toast) === undefined) toast = toast.parent;
+  expect(bottomOf(toast)).toBeGreaterThan(300);
 });

@@ -1,4 +1,4 @@
-import { entry, PARENT, TODAY } from './support/school';
+import { entry, mapleSchool, PARENT, TODAY } from './support/school';
 import { expect, test } from './support/test';
 
 test("30 days later and with no API, every child's whole year opens", async ({ app, page }) => {
@@ -93,6 +93,49 @@ test('with nothing cached, a failed read is an error with "Try again", never an 
   await expect(app.text(/^Couldn't/)).toHaveCount(0);
 });
 
+test('"Try again" stays where it is while screens mount and the sync tries again', async ({
+  app,
+  office,
+  page,
+}) => {
+  const reads = ['diary/months', 'remarks'].map((read) => `GET /students/:id/${read}`);
+  await office.fault(...reads.map((route) => ({ route, status: 500 })));
+  await app.signIn('/more/remarks');
+  await expect(app.text(/^Couldn't refresh/)).toBeVisible();
+  const place = await app.button('Try again').boundingBox();
+
+  await office.fault({ route: reads[1], delayMs: 60_000 });
+  const retried = page.waitForRequest(/asha\/remarks$/);
+  await app.tab('Dashboard');
+  await app.tab('More');
+  await retried;
+  expect(await app.button('Try again').count()).toBe(1);
+  expect(await app.button('Try again').boundingBox()).toEqual(place);
+  await app.button('Try again').click();
+  await expect(page.getByLabel('Loading the remarks')).toBeVisible();
+});
+
+test("a new school year starts clean, with last year's homework that is still due", async ({
+  app,
+  office,
+}) => {
+  await app.signIn();
+  await app.downloaded();
+  const year = { academicYearStart: '2027-01-11', academicYearEnd: '2027-11-30' };
+  await office.load({ school: { ...mapleSchool().school, ...year } });
+  const months = async () =>
+    Object.keys(JSON.parse(await app.storage()))
+      .flatMap((key) => /"asha","diary\/(.*)"/.exec(key)?.[1] ?? [])
+      .sort();
+  await expect.poll(async () => (await months()).join()).toMatch(/^2026-12,2027-01,.*2027-11$/);
+  await expect(app.text('No attendance yet')).toBeVisible();
+
+  await app.cutOffApi();
+  await app.open('/homework');
+  await expect(app.text('Model of a river delta')).toBeVisible();
+  await expect(app.text('Exercise 4.2')).toBeVisible();
+});
+
 test('a 5xx and a timeout each have their bar over the cached day, until a read works again', async ({
   app,
   office,
@@ -121,6 +164,7 @@ test('on reconnecting, edits and deletions arrive, and only their months are fet
 }) => {
   await app.signIn('/diary');
   await app.downloaded();
+  expect(await app.storage()).toContain('Zürich');
   await context.setOffline(true);
   await expect(app.offlineBar).toBeVisible();
   await office.load({

@@ -107,3 +107,58 @@ test('an unanswered request can be deleted, after a question', async ({ app }) =
   await expect(app.text('No requests yet')).toBeVisible();
   await expect(app.role('alert')).toHaveText('Request deleted');
 });
+
+test('a reply is unread until its thread is opened, which shows its end', async ({
+  app,
+  office,
+}) => {
+  await app.switchTo('Ben Rao');
+  await app.sendRequest();
+  await app.button(/^Extra practice/).click();
+  // The thread stays mounted behind the other tab, where nobody reads it.
+  await app.tab('Dashboard');
+  await expect(app.role('tab', 'More')).toHaveAccessibleDescription('');
+  const [{ id }] = await office.requests();
+  for (let number = 1; number <= 15; number++) await office.reply(id, `Reply ${number}`);
+  await expect(app.role('tab', 'More')).toHaveAccessibleDescription('1 new reply');
+
+  await app.open('/more');
+  await app.button(/^My requests.*1 new/).click();
+  await app.button(/^Extra practice.*Unread reply/).click();
+  await expect(app.text('Reply 15')).toBeInViewport();
+  await expect(app.role('textbox', 'Follow-up')).toBeInViewport({ ratio: 1 });
+  await expect(app.role('tab', 'More')).toHaveAccessibleDescription('');
+
+  await expect.poll(() => app.storage()).toContain('unreadReplyId\\":null');
+  await app.signOut();
+  await app.signIn('/more/requests?student=ben');
+  await expect(app.button(/^Extra practice.*Answered/)).not.toContainText('Unread');
+});
+
+test('a teacher whom the school deleted is not offered, though their slots remain', async ({
+  app,
+  office,
+}) => {
+  await app.button('Choose a teacher').click();
+  await expect(app.role('radio', /^Mx/)).toHaveCount(6);
+  await office.load({ deleted: { teachers: ['Mathematics'] } });
+  await expect(app.role('radio', /^Mx/)).toHaveCount(5);
+  await expect(app.role('radio', /^Mx Abel/)).toHaveCount(0);
+});
+
+test('"Ask about this" fills the form in, and never over what the user wrote', async ({ app }) => {
+  const askAbout = async (remark) => {
+    await app.open(`/more/remarks/${remark}`);
+    await app.button('Ask about this').click();
+  };
+  await askAbout('discipline');
+  await expect(app.button('To Mx Abel')).toBeVisible();
+  await askAbout('academic');
+  await expect(app.role('textbox', 'Subject')).toHaveValue('Academic remark of Fri 8 Jan');
+
+  await app.role('textbox', 'Message').fill('Which method?');
+  await askAbout('behavioral');
+  await expect(app.role('alert')).toContainText('You have a draft here');
+  await expect(app.role('textbox', 'Subject')).toHaveValue('Academic remark of Fri 8 Jan');
+  await expect(app.role('textbox', 'Message')).toHaveValue('Which method?');
+});

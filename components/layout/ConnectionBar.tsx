@@ -8,7 +8,7 @@ export function ConnectionBar(): ReactNode {
   const staleness = useStaleness(useStudent());
   if (!staleness) return null;
   return (
-    <Note role="status" tone="warning" icon="cloud-offline-outline">
+    <Note pinned role="status" tone="warning" icon="cloud-offline-outline">
       {staleness}
     </Note>
   );

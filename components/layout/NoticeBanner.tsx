@@ -37,7 +37,7 @@ export function NoticeBanner(): ReactNode {
       >
         {news.map((item) => (
           <Card key={item.notice.id} style={styles.card}>
-            <NoticeRow {...item} color="text" />
+            <NoticeRow {...item} />
           </Card>
         ))}
       </Sheet>
@@ -52,10 +52,11 @@ export function NoticeBanner(): ReactNode {
       place={{ top: insets.top + space.sm }}
     >
       <View style={styles.news}>
-        <NoticeRow {...latest} color="onLead" />
+        <NoticeRow {...latest} isInBanner />
         {news.length > 1 && (
           <Button
             small
+            pinned
             label={`${news.length - 1} more`}
             onPress={openNewsList}
             style={styles.more}

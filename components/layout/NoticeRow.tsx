@@ -9,12 +9,12 @@ import { noticeText } from '@/core/rules/notices';
 import { forgetNotices } from '@/src/state/banner';
 import type { LinkedStudent } from '@/src/state/family';
 import { pushChannel } from '@/src/state/news';
-import type { ColorRole } from '@/src/theme/colors';
 import { row, space } from '@/src/theme/spacing';
 
-type Props = { notice: Notice; student: LinkedStudent; color: ColorRole };
+type Props = { notice: Notice; student: LinkedStudent; isInBanner?: boolean };
 
-export function NoticeRow({ notice, student, color }: Props): ReactNode {
+export function NoticeRow({ notice, student, isInBanner }: Props): ReactNode {
+  const color = isInBanner ? 'onLead' : 'text';
   const { title, body } = noticeText(notice, student.shortName);
   const open = (): void => {
     forgetNotices((held) => held === notice);
@@ -24,10 +24,10 @@ export function NoticeRow({ notice, student, color }: Props): ReactNode {
     <Touchable onPress={open} style={styles.notice}>
       <Avatar student={student} size={36} />
       <View style={styles.words}>
-        <Text variant="strong" color={color}>
+        <Text variant={isInBanner ? 'pinnedStrong' : 'strong'} color={color}>
           {title}
         </Text>
-        <Text variant="small" color={color}>
+        <Text variant={isInBanner ? 'smallPinned' : 'small'} color={color}>
           {body}
         </Text>
       </View>

@@ -49,7 +49,7 @@ export function RequestThread({ request, onDeleted }: Props): ReactNode {
           <DeleteRequestButton request={request} onDeleted={onDeleted} />
         </Row>
       )}
-      {draft.arrivedIn && draft.message !== '' && (
+      {draft.arrivedIn && (
         <Note tone="info">Your first version arrived. Your edit below is not sent yet.</Note>
       )}
       {/* Words written before the school closed the request can still be copied out. */}

@@ -12,7 +12,7 @@ export function SendButton(props: Props): ReactNode {
   return (
     <>
       {isOffline && (
-        <Text variant="small" color="muted" centered>
+        <Text variant="smallPinned" color="muted" centered>
           Sending needs a connection. Your draft is kept.
         </Text>
       )}

@@ -12,7 +12,13 @@ const NEWS = {
       createdAt: '2027-01-11T09:00:00Z',
     },
   ],
-  entries: [entry('leaves', 'ben-5-3', '2027-01-08', 'Trees', 'Collect five leaves', '2027-01-15')],
+  entries: [
+    entry('leaves', 'ben-5-3', '2027-01-08', 'Trees', 'Collect five leaves', '2027-01-15'),
+    {
+      ...entry('leaves-too', 'ben-5-4', '2027-01-08', 'Trees', 'Collect five leaves', '2027-01-15'),
+      subject: 'Nature',
+    },
+  ],
 };
 const titles = () => phone.device.shown.map(({ content }) => content.title).sort();
 const tapOn = (title) => ({

@@ -39,7 +39,9 @@ export function draftAt(key: string): Draft {
 
 export function editDraft(key: string, change: Partial<Draft>): void {
   const draft = useDrafts.getState()[key] ?? { ...BLANK_DRAFT, id: randomId() };
-  useDrafts.setState({ [key]: { ...draft, isSuggested: false, ...change } });
+  const edited = { ...draft, isSuggested: false, ...change };
+  // What is written after it was emptied is no edit of an earlier text.
+  useDrafts.setState({ [key]: isWritten(edited) ? edited : { ...edited, arrivedIn: undefined } });
 }
 
 export function isWritten({ subject, message, isSuggested }: Draft): boolean {
@@ -49,7 +51,7 @@ export function isWritten({ subject, message, isSuggested }: Draft): boolean {
 /** False, with nothing changed, if the user has written something there. */
 export function suggestDraft(key: string, suggestion: Partial<NewRequest>): boolean {
   if (isWritten(draftAt(key))) return false;
-  editDraft(key, { ...suggestion, id: randomId(), arrivedIn: undefined, isSuggested: true });
+  editDraft(key, { ...suggestion, id: randomId(), isSuggested: true });
   return true;
 }
 

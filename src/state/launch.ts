@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { activeAmong } from '@/core/rules/siblings';
 import { connectClient } from '@/src/services/client';
 import { watchConnection } from '@/src/services/connectivity';
+import { scheduleReminders } from '@/src/services/notifications';
 import { randomId } from '@/src/services/random';
 import { eraseToken, readToken } from '@/src/services/token-store';
 
@@ -26,12 +27,12 @@ async function restoreSession(): Promise<void> {
     usePreferences.setState({ installationId: randomId() });
   }
   const { family } = useStoredFamily.getState();
-  if (family) await migrateCache(family);
+  if (family) await migrateCache(family.school);
   const token = await readToken();
   // Also finishes a sign-out that was cut short.
   if (!token) {
     if (family) useStoredFamily.setState(NO_FAMILY);
-    await eraseStoredCache(() => true);
+    await Promise.all([eraseStoredCache(() => true), scheduleReminders([])]);
   }
   useAccess.setState({ token });
   const active = activeAmong(linkedStudents(), usePreferences.getState().activeStudentId);

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { School, Student } from '@/core/api/profile';
+import type { School } from '@/core/api/profile';
 import type { Remark } from '@/core/api/remarks';
 import { withVersion } from '@/core/rules/remarks';
 
 import { CHECKED_AT } from '../cache-format';
 import { storeCached } from '../cache-storage';
-import type { Family } from '../family';
+import { isLinked } from '../family';
 import type { StudentKey } from '../scope';
 
 const PREFIX_1 = 'cache/1/';
@@ -18,13 +18,11 @@ type Answer1 = Record<'teachers' | 'holidays' | 'requests', object[]> & {
   entries: { fields: string[]; values: unknown[]; rows: number[][] };
 };
 
-function timetableFrom1(old: Answer1, { className, section }: Student, school: School): object {
+function timetableFrom1(old: Answer1, school: School): object {
   const plain = { kind: 'lesson', week: null, shortName: null, group: null, room: null };
   const noCycle = { weekNames: [], weeksSkipHolidays: false, weeks: [] };
   return {
     slots: old.slots.map((slot) => ({
-      className,
-      section,
       lastPeriod: slot.period,
       ...plain,
       ...slot,
@@ -37,9 +35,9 @@ function timetableFrom1(old: Answer1, { className, section }: Student, school: S
   };
 }
 
-function answerFrom1(name: string, old: Answer1, student: Student, school: School): object {
+function answerFrom1(name: string, old: Answer1, school: School): object {
   if (name === 'attendance') return old;
-  if (name === 'timetable') return timetableFrom1(old, student, school);
+  if (name === 'timetable') return timetableFrom1(old, school);
   if (name === 'remarks') return { remarks: old.remarks.map(withVersion) };
   if (name === 'requests')
     return { requests: old.requests.map((request) => ({ ...request, unreadReplyId: null })) };
@@ -50,16 +48,14 @@ function answerFrom1(name: string, old: Answer1, student: Student, school: Schoo
 }
 
 /** Rewrites what format 1 cached. The blank versions have the next sync fetch it all afresh. */
-export async function migrateCache({ school, students }: Family): Promise<void> {
+export async function migrateCache(school: School): Promise<void> {
   const migrate = async (storageKey: string): Promise<void> => {
     const key = JSON.parse(storageKey.slice(PREFIX_1.length)) as StudentKey;
     const [account, id, name] = key;
-    const student = students.find((held) => held.account === account && held.id === id);
-    if (!student) return;
+    if (!isLinked({ account, id })) return;
     const json = await AsyncStorage.getItem(storageKey);
     const { savedAt, data: old } = JSON.parse(json ?? '') as { savedAt: number; data: Answer1 };
-    const data =
-      name === CHECKED_AT ? old : { ...answerFrom1(name, old, student, school), version: '' };
+    const data = name === CHECKED_AT ? old : { ...answerFrom1(name, old, school), version: '' };
     await storeCached(key, { savedAt, data });
     await AsyncStorage.removeItem(storageKey);
   };
