@@ -1,5 +1,6 @@
 import { SESSION_MS } from '../auth/sessions';
 import type { Services } from '../http/services';
+import { raiseWaitingRemarks } from '../records/events/waiting-remarks';
 import { DAY_MS, HOUR_MS, instant } from './time';
 
 const KEPT_MS = 30 * DAY_MS;
@@ -20,14 +21,20 @@ async function pruneExpired({ db, now: clock }: Services): Promise<void> {
   }
 }
 
-/** Deletes what has expired, now and then every hour. Returns the function that stops it. */
+async function keepHouse(services: Services): Promise<void> {
+  try {
+    await pruneExpired(services);
+    await raiseWaitingRemarks(services.db, services.now());
+  } catch (err) {
+    services.log.error({ err }, 'Housekeeping failed');
+  }
+}
+
+/** Does what time alone calls for, now and then every hour. Returns the function that stops it. */
 export function startHousekeeping(services: Services): () => Promise<void> {
-  const prune = (): Promise<void> =>
-    pruneExpired(services).catch((err: unknown) =>
-      services.log.error({ err }, 'Housekeeping failed'),
-    );
-  let running = prune();
-  const timer = setInterval(() => (running = running.then(prune)), HOUR_MS).unref();
+  const run = (): Promise<void> => keepHouse(services);
+  let running = run();
+  const timer = setInterval(() => (running = running.then(run)), HOUR_MS).unref();
   return () => {
     clearInterval(timer);
     return running;

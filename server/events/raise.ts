@@ -1,6 +1,6 @@
 import type { SchoolEvent } from '@/core/api/events';
 
-import { saveRows } from '../db/bulk';
+import { addRows } from '../db/bulk';
 import type { SchoolWrite } from '../db/database';
 import { instant } from '../db/time';
 
@@ -29,5 +29,5 @@ export async function raiseEvents(
     event: JSON.stringify({ id: `${sequence}-${position}-${now.getTime()}`, ...event }),
     createdAt,
   }));
-  await saveRows(write, 'events', rows);
+  await addRows(write, 'events', rows);
 }

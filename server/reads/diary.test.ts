@@ -203,7 +203,7 @@ describe('a new academic year', () => {
       slots: [slot({ id: 'nine', className: '9', subject: 'Physics' })],
       entries: [
         entry({ id: 'new', slotId: 'nine', date: '2027-04-05' }),
-        entry({ id: 'between', date: '2027-04-02' }),
+        entry({ id: 'between', slotId: null, className: '8', section: 'A', date: '2027-04-02' }),
       ],
       attendance: [{ studentId: 'asha', date: '2027-04-05', status: 'present' }],
     });

@@ -110,11 +110,11 @@ describe('remarks', () => {
     expect(await pupil.outcome('POST', '/remarks/r1/read')).toBe('204');
     advance(1000);
     await pupil.post('/remarks/r1/read');
-    await school.load({ remarks: [remark({ text: 'Very careful work.' })] });
+    await school.load({ remarks: [remark({ teacherId: 'das' })] });
 
     expect((await pupil.get('/students/asha/remarks')).remarks).toMatchObject([
       { id: 'r2', readAt: null, teacherName: null },
-      { id: 'r1', readAt: '2027-01-11T03:30:00.000Z', teacherName: 'Ms Rao' },
+      { id: 'r1', readAt: '2027-01-11T03:30:00.000Z', teacherName: 'Mr Das' },
     ]);
     expect((await mother.get('/students/asha/remarks')).remarks).toMatchObject([
       { readAt: null },
