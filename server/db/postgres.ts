@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, sql as raw } from 'kysely';
+import { Kysely, PostgresDialect, PostgresIntrospector, sql as raw } from 'kysely';
 import pg from 'pg';
 
 import type { Sql, Tables } from './tables';
@@ -16,6 +16,10 @@ function pooled(url: string): Sql {
 /** Two pools, so that writes which wait for a lock cannot take every connection from reads. */
 export function connectPostgres(url: string): { reader: Sql; writer: Sql } {
   return { reader: pooled(url), writer: pooled(url) };
+}
+
+export function isPostgres(sql: Sql): boolean {
+  return sql.introspection instanceof PostgresIntrospector;
 }
 
 /** Makes servers that start together migrate one after the other. */
