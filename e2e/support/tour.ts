@@ -105,11 +105,19 @@ export async function tour(app, office, visit) {
     (await office.requests())[0].id,
     'Of course. Try the mixed exercises on page 84.',
   );
-  await expect(app.text(/^Of course/)).toBeVisible();
-  await stop('request-banner', app.text(/^New reply/));
-  await page.clock.fastForward(9000);
+  await stop('request', app.text(/^Of course/));
   await app.more('Settings');
-  await stop('settings', app.button('Sign out'));
+  await app.role('switch', 'Evening reminder').click();
+  await stop('settings', app.button('Remind later'));
+  await app.button(/^Change password/).click();
+  await app.button('Save password').click();
+  await stop('change-password', app.role('alert'));
+  await office.reply((await office.requests())[0].id, 'Page 85 too.');
+  await stop('banner', app.text(/^New reply/));
+  await page.clock.fastForward(9000);
+  await app.more('News');
+  await stop('news', app.role('dialog'));
+  await escape();
   await page.clock.fastForward('07:40:00');
   await app.tab('Dashboard');
   await stop('dashboard', app.text('Good evening'));
