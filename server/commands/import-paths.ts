@@ -8,10 +8,9 @@ export type { ReadOptions };
 export async function readPaths(
   paths: string[],
   options: ReadOptions,
-  school?: StoredSchool | string | null,
+  school?: StoredSchool,
 ): Promise<ReadRecords> {
   const [first = ''] = paths;
   if (paths.length === 1 && /\.json$/i.test(first)) return readJson(first, options.encoding);
-  const stored = typeof school === 'string' ? { timeZone: school } : school;
-  return readFiles(paths, options, stored ?? {}, console.error);
+  return readFiles(paths, options, school ?? {}, console.error);
 }

@@ -16,7 +16,7 @@ export function documentOf(parts: Part[]): RecordsDocument {
   const document: Record<string, unknown> = {};
   const deleted: Record<string, unknown> = {};
   for (const [list, group] of groupBy(parts, (part) => part.list)) {
-    const rows = group.flatMap((part) => part.rows);
+    const rows = group.map((part) => part.rows).reduce((all, more) => all.concat(more));
     const [, deletedList] = list.split('.');
     if (deletedList) document.deleted = Object.assign(deleted, { [deletedList]: rows });
     else document[list] = list === 'school' ? rows[0] : rows;

@@ -38,7 +38,7 @@ async function findTables(reading: Reading): Promise<FoundTable[]> {
   }));
   for (const workbook of ofKind(reading, 'workbook')) {
     const { tablesInWorkbook } = await import('./excel/read-workbook');
-    const sheets = await tablesInWorkbook(workbook.file, reading.report);
+    const sheets = tablesInWorkbook(workbook.file, reading.report);
     if (sheets.length === 0) reading.unread.push(workbook);
     tables.push(...sheets);
   }

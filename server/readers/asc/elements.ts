@@ -1,71 +1,37 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
-
 import { placeIn, quoted, refusal, type Place } from '../places';
-import { refuseEntities } from '../xml-entities';
+import { walkXml } from '../xml/walk-xml';
+
+/** A school of 2,000 has about 20,000. */
+const MOST_ELEMENTS = 500_000;
 
 /** All that is taken from the file. It may also hold people's emails and phone numbers. */
-const ATTRIBUTES = [
-  'id',
-  'name',
-  'short',
-  'starttime',
-  'endtime',
-  'period',
-  'day',
-  'days',
-  'weeks',
-  'terms',
-  'lessonid',
-  'subjectid',
-  'classid',
-  'classids',
-  'groupids',
-  'teacherids',
-  'classroomids',
-  'entireclass',
-  'seminargroup',
-  'periodspercard',
-] as const;
-
-export type Attribute = (typeof ATTRIBUTES)[number];
+export type Attribute =
+  | ('id' | 'name' | 'short' | 'starttime' | 'endtime' | 'period' | 'periodspercard')
+  | ('day' | 'days' | 'weeks' | 'terms' | 'entireclass' | 'seminargroup')
+  | `${'lesson' | 'subject' | 'class'}id`
+  | `${'class' | 'group' | 'teacher' | 'classroom'}ids`;
 export type Element = Partial<Record<Attribute, string>> & { place: Place };
-/** The elements of one tag, such as each `card` of `cards`. */
+/** The elements with one tag, such as `card`. */
 export type Elements = (tag: string) => Element[];
-
-type Node = Record<string, Node[] | undefined> & { $?: Partial<Element> };
-
-function parse(name: string, xml: string): Node {
-  refuseEntities(name, xml);
-  const verdict = XMLValidator.validate(xml);
-  if (verdict !== true) {
-    const cause = 'Is not well-formed XML. It may be cut off, so export it again';
-    throw refusal(placeIn(`${name}, line ${verdict.err.line}`), cause);
-  }
-  const taken = new Set<string>(ATTRIBUTES);
-  const parser = new XMLParser({
-    ignoreAttributes: (attribute) => !taken.has(attribute),
-    attributesGroupName: '$',
-    attributeNamePrefix: '',
-    isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
-    // This is the library's switch for references by number too, such as &#233;.
-    htmlEntities: true,
-    jPath: false,
-  });
-  try {
-    return parser.parse(xml.normalize()) as Node;
-  } catch (error) {
-    throw refusal(placeIn(name), `Cannot be read as XML: ${(error as Error).message}`);
-  }
-}
 
 /** Undefined for XML that is not a timetable of aSc's. */
 export function elementsOf(name: string, xml: string): Elements | undefined {
-  const [root] = (/<timetable[\s>]/.test(xml) && parse(name, xml).timetable) || [];
-  if (root === undefined) return undefined;
-  return (tag) =>
-    (root[tag === 'class' ? 'classes' : `${tag}s`] ?? [])
-      .flatMap((list) => list[tag] ?? [])
-      .map((node, index) => ({ ...node.$, place: placeIn(`${name}, ${tag} ${index + 1}`) }));
+  if (!/<timetable[\s>]/.test(xml)) return undefined;
+  const byTag = new Map<string, Element[]>();
+  let count = 0;
+  walkXml(name, xml.normalize(), {
+    open: (tag, read) => {
+      if (++count > MOST_ELEMENTS) throw refusal(placeIn(name), 'Has too many elements');
+      const attributes = read();
+      for (const key in attributes) attributes[key] = attributes[key]?.trim();
+      const others = byTag.get(tag) ?? [];
+      const place = placeIn(`${name}, ${tag} ${others.length + 1}`);
+      others.push(Object.assign(attributes, { place }));
+      byTag.set(tag, others);
+    },
+  });
+  const [root] = byTag.keys();
+  return root === 'timetable' ? (tag) => byTag.get(tag) ?? [] : undefined;
 }
 
 export function nameOf({ name, short }: Element): string {

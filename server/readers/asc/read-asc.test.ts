@@ -152,7 +152,7 @@ describe('an aSc export', () => {
     ['lesson 1, teacherids: "*T3" is not in the file', EXPORT.replace('*T2,', '*T3,')],
     ['period 1, starttime: "" is not a time', EXPORT.replace('"8:00"', '""')],
     ['class 2: Two classes are named "7B"', EXPORT.replace('"7C"', '"7B"')],
-    ['Is not well-formed XML', EXPORT.slice(0, EXPORT.lastIndexOf('<card '))],
+    ['Is damaged or cut off', EXPORT.slice(0, EXPORT.lastIndexOf('<card '))],
     ['Declares XML entities', EXPORT.replace('<timetable', '<!DOCTYPE a [<!ENTITY a "b">]>$&')],
     ['Has no lesson of any class', '<timetable></timetable>'],
   ])('is refused with "%s"', async (message, xml) => {

@@ -40,7 +40,7 @@ function periodsIn(
     const when = { period: Number(card.period), ...bellOf(card, lesson.isLong), rooms, place };
     for (const week of weeksOf(card, weekNames)) {
       for (const weekday of days) {
-        for (const taught of lesson.classes) periods.push({ ...taught, ...when, week, weekday });
+        for (const taught of lesson.classes) periods.push({ week, weekday, ...taught, ...when });
       }
     }
     if (periods.length > MOST_PERIODS) {

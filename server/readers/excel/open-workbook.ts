@@ -1,58 +1,71 @@
-import { unzipSync, zipSync, type Unzipped } from 'fflate';
-import readExcelFile from 'read-excel-file/universal';
+import { posix } from 'node:path';
 
-import { RecordsError } from '../../records/document';
-import { placeIn, refusal } from '../places';
-import { refuseEntities } from '../xml-entities';
-import { cellsSpanned, exposeFaults } from './sheet-xml';
+import { placeIn, quoted, refusal } from '../places';
+import type { Attributes } from '../xml/walk-xml';
+import { momentFormat, numberFormat, unescaped, type NumberFormat } from './cells';
+import { rowsOfSheet, type SheetRow } from './sheet-rows';
+import { unpack, type PartWalker } from './unpack';
 
-const MOST_UNPACKED_MEGABYTES = 200;
-const MOST_CELLS = 20_000_000;
+const MOST_SHEETS = 100;
 
-export type Sheet = { sheet: string; data: unknown[][] };
+/** `rows` are those that are not empty. */
+export type Sheet = { name: string; label: string; rows: SheetRow[] };
 
-/** A part is never unpacked beyond the size that it declares. */
-function unpack(name: string, bytes: Uint8Array): Unzipped {
-  let total = 0;
-  return unzipSync(bytes, {
-    filter: (part) => {
-      if (!/\.xml(\.rels)?$/.test(part.name)) return false;
-      total += Math.max(part.originalSize, part.size);
-      if (total <= MOST_UNPACKED_MEGABYTES * 2 ** 20) return true;
-      const cause = `Unpacks to over ${MOST_UNPACKED_MEGABYTES} MB. Split it, or save its sheets as CSV`;
-      throw refusal(placeIn(name), cause);
+function sharedTexts(walk: PartWalker, path: string): string[] {
+  const texts: string[] = [];
+  let runs = '';
+  walk(path, {
+    close: (tag, text, parent) => {
+      // `rPh` is a guide to pronunciation.
+      if (tag === 't' && parent !== 'rPh') runs += text;
+      if (tag !== 'si') return;
+      texts.push(unescaped(runs));
+      runs = '';
     },
   });
+  return texts;
 }
 
-/** The workbook again, within the limits and with nothing that the library would misread. */
-function vetted(name: string, bytes: Uint8Array): Uint8Array {
-  const parts = unpack(name, bytes);
-  let cells = 0;
-  for (const [path, part] of Object.entries(parts)) {
-    const xml = new TextDecoder().decode(part);
-    refuseEntities(name, xml);
-    const isSheet = /<(\w{1,20}:)?sheetData\b/.test(xml);
-    if (isSheet && (cells += cellsSpanned(xml)) > MOST_CELLS) {
-      const cause = `Spans over ${MOST_CELLS.toLocaleString('en')} cells. Delete any that lie far from the tables`;
-      throw refusal(placeIn(name), cause);
-    }
-    // The library knows the 1904 calendar only as Excel marks it, not as LibreOffice does.
-    const mended = isSheet
-      ? exposeFaults(xml)
-      : xml.replace(/(workbookPr\s[^<>]*date1904=)["']true["']/, '$1"1"');
-    if (mended !== xml) parts[path] = new TextEncoder().encode(mended);
-  }
-  return zipSync(parts, { level: 0 });
+function formatsOfStyles(walk: PartWalker, path: string, moment: NumberFormat): NumberFormat[] {
+  const codes = new Map<number, string>();
+  const ids: number[] = [];
+  walk(path, {
+    open: (_tag, attributes, parent) => {
+      if (parent !== 'numFmts' && parent !== 'cellXfs') return;
+      const { numFmtId, formatCode = '' } = attributes();
+      if (parent === 'numFmts') codes.set(Number(numFmtId), formatCode);
+      else ids.push(Number(numFmtId));
+    },
+  });
+  return ids.map((id) => numberFormat(id, codes.get(id) ?? '', moment));
 }
 
-export async function openWorkbook(name: string, bytes: Uint8Array): Promise<Sheet[]> {
-  try {
-    return await readExcelFile(vetted(name, bytes), { trim: false });
-  } catch (error) {
-    if (error instanceof RecordsError) throw error;
-    const cause =
-      'Is not an Excel workbook, or is damaged or has a password. Save it again as .xlsx';
-    throw refusal(placeIn(name), cause);
-  }
+function tagsIn(walk: PartWalker, path: string, wanted: string): Attributes[] {
+  const found: Attributes[] = [];
+  walk(path, { open: (tag, attributes) => tag === wanted && found.push(attributes()) });
+  return found;
+}
+
+export function openWorkbook(file: string, bytes: Uint8Array): Sheet[] {
+  const walk = unpack(file, bytes);
+  const links = tagsIn(walk, 'xl/_rels/workbook.xml.rels', 'Relationship');
+  const pathOf = (link?: Attributes): string => posix.resolve('/xl', link?.Target ?? '').slice(1);
+  const [texts, styles] = ['/sharedStrings', '/styles'].map((type) =>
+    links.find(({ Type }) => Type?.endsWith(type)),
+  );
+  const [settings] = tagsIn(walk, 'xl/workbook.xml', 'workbookPr');
+  const moment = momentFormat(['1', 'true'].includes(settings?.date1904 ?? ''));
+  const shared = {
+    texts: texts ? sharedTexts(walk, pathOf(texts)) : [],
+    formats: styles ? formatsOfStyles(walk, pathOf(styles), moment) : [],
+  };
+
+  const sheets = tagsIn(walk, 'xl/workbook.xml', 'sheet');
+  if (sheets.length > MOST_SHEETS) throw refusal(placeIn(file), `Has over ${MOST_SHEETS} sheets`);
+  return sheets.map(({ name = '', ...others }) => {
+    const [, id] = Object.entries(others).find(([key]) => key.endsWith(':id')) ?? [];
+    const path = pathOf(links.find(({ Id }) => Id === id));
+    const label = `${file}, sheet ${quoted(name)}`;
+    return { name, label, rows: rowsOfSheet(label, (visitor) => walk(path, visitor), shared) };
+  });
 }

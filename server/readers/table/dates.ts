@@ -6,6 +6,7 @@ import { instantSchema, type BellTime, type SchoolDate } from '@/core/api/common
 import { addDays, isSchoolDate } from '@/core/schedule/calendar';
 
 import { instant, MINUTE_MS, utcOffsetsBetween } from '../../db/time';
+import { remembering } from '../remembering';
 import { CellError, UnclearCell } from './cell-error';
 import { DATE_ORDERS, type DateOrder } from './date-order';
 
@@ -50,8 +51,6 @@ function readingsOf(text: string, orders: readonly DateOrder[]): Map<SchoolDate,
 /** Reads the dates of one column, which must all be in one order. */
 export function dateReader({ dateOrder }: DateSettings): (text: string) => SchoolDate {
   const orders = dateOrder ? [dateOrder] : DATE_ORDERS;
-  // A year's attendance repeats some 200 dates 2,000 times each.
-  const known = new Map<string, SchoolDate>();
   let above = { text: '', orders };
 
   function read(text: string): SchoolDate {
@@ -76,7 +75,7 @@ export function dateReader({ dateOrder }: DateSettings): (text: string) => Schoo
     if (shared.length < above.orders.length) above = { text, orders: shared };
     return date;
   }
-  return (text) => known.get(text) ?? (known.set(text, read(text)).get(text) as SchoolDate);
+  return remembering(read);
 }
 
 function readClock(text: string): `${BellTime}:${string}` {

@@ -32,7 +32,7 @@ export class Table {
     if (headings.every((heading, index) => heading === (cells[index] ?? ''))) return;
 
     const row: Record<string, unknown> = {};
-    for (let index = 0; index < cells.length; index++) {
+    for (let index = 0; index < Math.max(cells.length, columns.length); index++) {
       const column = columns[index];
       const cell = cells[index] ?? '';
       if (!headings[index] && isFilled(cell)) {

@@ -15,7 +15,12 @@ function breakIn(day: ExportedLesson[], pause: BellBreak): ExportedLesson | unde
   return {
     ...next,
     ...times,
-    ...{ subjectKey: name, subject: name, shortName: '', group: '', teacherIds: [], rooms: [] },
+    subjectKey: name,
+    subject: name,
+    shortName: '',
+    group: '',
+    teacherIds: [],
+    rooms: [],
     period,
     lastPeriod: period,
     isBreak: true,

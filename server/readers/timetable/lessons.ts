@@ -19,7 +19,7 @@ function toLesson(period: LessonPeriod): ExportedLesson {
   const isBreak = isBreakName(period.subject) || isBreakName(period.subjectKey);
   // Those who supervise a break teach nobody.
   const teacherIds = isBreak ? [] : sorted(period.teacherIds);
-  return { ...period, teacherIds, isBreak, lastPeriod: period.period };
+  return { isBreak, lastPeriod: period.period, ...period, teacherIds };
 }
 
 /** Makes one of the rows that give the same lesson in the same period. */

@@ -32,7 +32,12 @@ function slotRows(
       courses.get(courseKey({ lesson, teacherId }))?.length ?? 0;
     return {
       id: `${source}:${hash('sha256', keyOf(identityOf(lesson), period)).slice(0, 16)}`,
-      ...{ className, weekday, period, startTime, endTime, subject },
+      className,
+      weekday,
+      period,
+      startTime,
+      endTime,
+      subject,
       kind: lesson.isBreak ? 'break' : 'lesson',
       week: weekNames[lesson.week ?? -1] ?? null,
       lastPeriod: lastPeriod > period ? lastPeriod : null,

@@ -53,9 +53,19 @@ function toTeacherRow({ cells, place }: DifRow, { bells, subjects }: Lookups): T
   }
 
   const lesson = {
-    ...{ className, week: null, weekday, period: Number(period), ...bell, place },
-    ...{ subjectKey: short, subject: subjects.get(short) || short, shortName: short },
-    ...{ group: '', teacherIds: [], rooms: room.split('~').filter(Boolean) },
+    className,
+    week: null,
+    weekday,
+    period: Number(period),
+    startTime: bell.startTime,
+    endTime: bell.endTime,
+    place,
+    subjectKey: short,
+    subject: subjects.get(short) || short,
+    shortName: short,
+    group: '',
+    teacherIds: [],
+    rooms: room.split('~').filter(Boolean),
   };
   return [{ number, teacher, room, period: lesson }];
 }

@@ -1,1 +1,0 @@
-export { DATE_ORDERS } from '../table/date-order';
