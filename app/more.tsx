@@ -36,14 +36,6 @@ export function MoreScreen(): ReactNode {
   return (
     <Screen title="More">
       <Body>
-        {unopened > 0 && (
-          <MenuItem
-            icon="notifications-outline"
-            label="News"
-            news={unopened}
-            onPress={openNewsList}
-          />
-        )}
         <MenuItem
           icon="chatbox-ellipses-outline"
           label="Remarks"
@@ -67,6 +59,15 @@ export function MoreScreen(): ReactNode {
           onPress={() => open.more('Subjects')}
         />
         <MenuItem icon="settings-outline" label="Settings" onPress={() => open.more('Settings')} />
+        {/* Last, so that its coming and going moves nothing from under a finger. */}
+        {unopened > 0 && (
+          <MenuItem
+            icon="notifications-outline"
+            label="News"
+            news={unopened}
+            onPress={openNewsList}
+          />
+        )}
       </Body>
     </Screen>
   );

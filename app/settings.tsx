@@ -36,7 +36,6 @@ export function SettingsScreen(): ReactNode {
             <Segmented label="Theme" options={THEMES} value={theme} onChange={chooseTheme} />
           </Card>
           <NotificationsCard />
-          <AccountCard />
           <Card style={styles.password}>
             <Disclosure
               summary={
@@ -48,6 +47,7 @@ export function SettingsScreen(): ReactNode {
               <PasswordForm />
             </Disclosure>
           </Card>
+          <AccountCard />
         </FormBody>
       </Screen>
     </KeyboardSpace>

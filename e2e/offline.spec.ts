@@ -260,3 +260,19 @@ test('a remark read offline stays read and is sent later, for this account alone
   await app.signIn('/more/remarks');
   await expect(app.button(/Unread/)).toHaveCount(2);
 });
+
+test('a read made offline does not cover what the school rewrote meanwhile', async ({
+  app,
+  context,
+  office,
+}) => {
+  await app.signIn('/more/remarks');
+  await app.downloaded();
+  await context.setOffline(true);
+  await app.button(/Explained her method/).click();
+  await app.button('Back').click();
+  await office.load({ remarks: [{ ...mapleSchool().remarks[0], text: 'Copied her method.' }] });
+
+  await context.setOffline(false);
+  await expect(app.button(/Copied her method/)).toContainText('Unread');
+});

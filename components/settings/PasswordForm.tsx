@@ -55,6 +55,8 @@ export function PasswordForm(): ReactNode {
         <Field
           key={name}
           label={label}
+          // Brings the unfolded form into view.
+          autoFocus={name === 'current'}
           secureTextEntry
           autoCapitalize="none"
           autoComplete={autoComplete}

@@ -27,6 +27,15 @@ describe('signing in with a password', () => {
     expect((await signIn('pupil@oak.example')).body).toEqual(wrong.body);
   });
 
+  it('refuses an account that the school has withdrawn, also on its next request', async () => {
+    const { signIn, mother, db } = await oakServer();
+    await db.writeSchool('oak', ({ sql }) =>
+      sql.updateTable('accounts').set({ withdrawn: 1 }).execute(),
+    );
+    expect((await signIn(MOTHER)).outcome).toBe('403 account_disabled');
+    expect(await mother.outcome('GET', '/me')).toBe('403 account_disabled');
+  });
+
   it.each([
     ['403 account_disabled', { accounts: [account('mother', { disabled: true })] }],
     ['403 school_inactive', { school: { ...OAK, active: false } }],
@@ -142,7 +151,7 @@ describe('a session', () => {
   it('ends when the password changes, but not when it is repeated or left out', async () => {
     const { mother, school, signIn } = await oakServer();
     await school.load({
-      accounts: [account('mother', { password: PASSWORD, displayName: 'Mrs Nair' })],
+      accounts: [account('mother', { password: PASSWORD, displayName: 'mother Nair' })],
     });
     await school.load({ accounts: [account('mother')] });
     expect(await mother.outcome('GET', '/me')).toBe('200');
