@@ -1,7 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 
-import { XMLParser } from 'fast-xml-parser';
+import { XML } from 'expo/config-plugins';
 import { beforeAll, expect, test } from 'vitest';
 
 import { expoCli, OFFLINE } from '../expo';
@@ -34,18 +33,21 @@ test("of the template's Android permissions, only the network and vibration stay
   expect(asked).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
 });
 
-test('neither an Android backup nor a transfer to a new phone takes the records or the token', () => {
+test('neither an Android backup nor a transfer to a new phone takes the records or the token', async () => {
   const [{ $: application }] = android.manifest.manifest.application;
   expect(application['android:allowBackup']).toBe('false');
 
   const resource = application['android:dataExtractionRules'].slice(1);
-  const xml = readFileSync(`node_modules/expo-secure-store/android/src/main/res/${resource}.xml`);
-  const rules = new XMLParser({ ignoreAttributes: false, attributeNamePrefix: '' }).parse(xml);
+  const rules = await XML.readXMLAsync({
+    path: `node_modules/expo-secure-store/android/src/main/res/${resource}.xml`,
+  });
   // AsyncStorage is a database, which rules that include only preferences leave out.
-  const preferencesAlone = {
-    include: { domain: 'sharedpref', path: '.' },
-    exclude: { domain: 'sharedpref', path: 'SecureStore' },
-  };
+  const preferencesAlone = [
+    {
+      include: [{ $: { domain: 'sharedpref', path: '.' } }],
+      exclude: [{ $: { domain: 'sharedpref', path: 'SecureStore' } }],
+    },
+  ];
   expect(rules['data-extraction-rules']).toEqual({
     'cloud-backup': preferencesAlone,
     'device-transfer': preferencesAlone,
