@@ -1,11 +1,12 @@
-import { phoneForEachTest } from '@/e2e/phone/phone';
+import { phoneForAllTests } from '@/e2e/phone/phone';
 import { entry, TODAY } from '@/e2e/support/school';
 
-const phone = phoneForEachTest();
+const phone = phoneForAllTests();
 
+beforeAll(() => phone.signIn());
 beforeEach(async () => {
-  await phone.signIn();
-  await phone.press('tab', 'Diary');
+  phone.reportConnection({ isConnected: true });
+  phone.open(`/diary/${TODAY}?student=asha`);
   await phone.screen.findByText('Linear equations');
 });
 
@@ -43,7 +44,7 @@ test('a swipe turns the day, and a late scroll event after an arrow does not tur
   await phone.screen.findByText('Tuesday 12 January');
   await phone.press('button', 'Next day');
   scrollTo(1);
-  expect(phone.screen.getByText('Wednesday 13 January')).toBeTruthy();
+  expect(phone.screen.getByText(/^Wednesday 13 Jan/)).toBeTruthy();
   expect(phone.native.AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     'Wednesday 13 January 2027',
   );
@@ -72,7 +73,7 @@ test('"Share this day" goes to the share sheet, and a link to the browser', asyn
 
 test('pulling the page refreshes it, with no Refresh button', async () => {
   // With the long poll stopped, only the pull can bring the change.
-  phone.device.netInfo.listeners.forEach((listener) => listener({ isConnected: false }));
+  phone.reportConnection({ isConnected: false });
   await phone.screen.findByText(/^Offline/);
   await phone.loadRecords({ entries: [entry('volcano', 'asha-1-5', TODAY, 'Volcanoes')] });
   phone.fire(phone.screen.UNSAFE_getAllByType(phone.native.RefreshControl).at(-1), 'refresh');

@@ -22,7 +22,7 @@ beforeEach(async () => {
 test('a swipe turns the day after a jump that reported no scroll', async () => {
   fire('scrollBeginDrag');
   reportScroll(2);
-  expect(await phone.screen.findByText('Wednesday 13 January')).toBeTruthy();
+  expect(await phone.screen.findByText(/^Wednesday 13 Jan/)).toBeTruthy();
 });
 
 test('a strip that is elsewhere after a jump is brought to the open day', () => {

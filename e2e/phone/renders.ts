@@ -4,13 +4,19 @@ const COMPONENT_TAGS = { function: 0, class: 1, forwardRef: 11, memo: 15 };
 const PERFORMED_WORK = 1;
 const QUIET_MS = 400;
 
+// The clock's minutes would render too.
+jest.mock('@/src/state/clock', () => ({
+  ...jest.requireActual('@/src/state/clock'),
+  runClock() {},
+}));
+
 let renders = [];
 
 function noteRenders(fiber, above) {
   const { tag, type, flags, alternate } = fiber;
   const hasRendered = Object.values(COMPONENT_TAGS).includes(tag) && flags & PERFORMED_WORK;
   const name = hasRendered && (type.displayName ?? (type.render ?? type).name);
-  if (hasRendered) renders.push({ name, startedBy: above || name });
+  if (hasRendered) renders.push({ name, props: fiber.memoizedProps, startedBy: above || name });
   if (fiber.child === alternate?.child) return;
   for (let child = fiber.child; child; child = child.sibling) noteRenders(child, above || name);
 }

@@ -196,7 +196,7 @@ describe('an ID token', () => {
     const { nobody, school } = await oakServer(settings());
     await signInAs(nobody);
     await school.load({
-      accounts: [account('pupil', { displayName: 'Asha', authUid: 'google-2' })],
+      accounts: [account('pupil', { displayName: 'pupil Asha', authUid: 'google-2' })],
     });
     expect((await signInAs(nobody, { email: 'renamed@oak.example' })).body.profile.account.id).toBe(
       'pupil',
