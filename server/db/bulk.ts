@@ -1,8 +1,9 @@
-import { CompiledQuery, PostgresIntrospector, sql as raw } from 'kysely';
+import { CompiledQuery, sql as raw } from 'kysely';
 import type { RawBuilder } from 'kysely';
 
 import { chunksOf, keyOf } from '@/core/collections';
 
+import { isPostgres } from './postgres';
 import type { SchoolScope, Sql, Tables } from './tables';
 
 /** Keeps a statement's parameters well under SQLite's 32,766. */
@@ -37,10 +38,6 @@ const KEYS = {
 
 export type BulkTable = keyof typeof KEYS;
 type Fields = Record<string, unknown>;
-
-function isPostgres(sql: Sql): boolean {
-  return sql.introspection instanceof PostgresIntrospector;
-}
 
 function keyValues(table: BulkTable, row: Fields): unknown[] {
   return KEYS[table].map((column) => row[column]);

@@ -4,13 +4,14 @@ import { accountsV2 } from './migrations/accounts-v2';
 import { eventsV2 } from './migrations/events-v2';
 import { firstTables } from './migrations/first-tables';
 import { recordsV2 } from './migrations/records-v2';
+import { stampsV2 } from './migrations/stamps-v2';
 import type { Sql } from './tables';
 
 /** A statement that both databases run, or code for what SQL cannot work out. */
 type Step = string | ((sql: Sql) => Promise<void>);
 
 /** Append only. */
-const MIGRATIONS: Step[][] = [firstTables, [...recordsV2, ...accountsV2, ...eventsV2]];
+const MIGRATIONS: Step[][] = [firstTables, [...recordsV2, ...accountsV2, ...eventsV2, ...stampsV2]];
 
 /**
  * Runs inside the caller's transaction. Kysely's migrator uses none on SQLite, where a crash would

@@ -24,10 +24,12 @@ export type Tables = AccountTables &
       keyHash: string;
       /** Counts the school's transactions, in the order of their commits. */
       sequence: number;
-      /** The `sequence` of the last load that changed something; 0 before the first. */
-      revision: number;
       active: Flag;
       details: Json | null;
+      /** The `sequence` of the last load that changed something; 0 before the first. */
+      revision: number;
+      /** Of the files of that load, if it came from files. */
+      fingerprint: string | null;
     };
     googleDomains: InSchool & { domain: string };
     accounts: Identified & {
@@ -92,6 +94,8 @@ export type Tables = AccountTables &
         updatedAt: Instant;
         /** Set on first arrival. A day's entries sort by it. */
         arrival: string;
+        /** Random, and new whenever the entry reads differently. */
+        stamp: number;
       };
     /** The class is empty for the whole school. */
     holidays: InSchool & InClass & { date: SchoolDate; endDate: SchoolDate; title: string };

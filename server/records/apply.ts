@@ -7,14 +7,20 @@ import { dropDeletedMembers } from '../db/groups';
 import type { HistoryTable } from '../db/histories';
 import { eraseRequests } from '../requests/erase';
 import type { Load } from './context';
+import { stampEntries } from './entry-stamps';
 import { changesSchool, ROW_TABLES } from './plan/plan';
 import type { HistoryPlans, RowPlans, RowTable } from './plan/plan';
 
 async function saveSchool(load: Load): Promise<void> {
-  const { sql, schoolId, school, sequence } = load;
+  const { sql, schoolId, school, sequence, intent } = load;
   await sql
     .updateTable('schools')
-    .set({ details: JSON.stringify(school), active: school.active ? 1 : 0, revision: sequence })
+    .set({
+      details: JSON.stringify(school),
+      active: school.active ? 1 : 0,
+      revision: sequence,
+      fingerprint: intent.fingerprint ?? null,
+    })
     .where('id', '=', schoolId)
     .execute();
   if (!changesSchool(load, 'googleDomains')) return;
@@ -79,6 +85,7 @@ export async function applyPlan(load: Load): Promise<void> {
   await saveSchool(load);
   await clearDependents(load);
   await releaseEmails(load);
+  await stampEntries(load);
   for (const table of ROW_TABLES) await writeRows(load, table);
   await writeHistories(load, 'memberships');
   await writeHistories(load, 'slots');

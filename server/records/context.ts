@@ -17,6 +17,8 @@ export type Intent = {
   absentFields?: Partial<Record<ListName, string[]>>;
   /** It holds a timetable program's export, which replaces the last from today or `from`. */
   timetable?: { source: 'untis' | 'asc'; from?: SchoolDate };
+  /** Identifies the document's files. The school keeps it until its next change. */
+  fingerprint?: string;
 };
 
 /** One load in progress. A step reports a bad row and goes on. */

@@ -9,6 +9,7 @@ import { documentError, Problems } from './problems';
 import { MOST_ITEMS_IN_FIELD } from './rows';
 
 type Fields = Record<string, unknown>;
+type RowParser = (row: unknown, index: number) => unknown;
 
 const explain: z.core.$ZodErrorMap = (issue) => {
   if (issue.input === undefined) return 'Is required';
@@ -43,7 +44,9 @@ function parseRow(
     return undefined;
   }
 
-  const { data, error } = z.safeParse(schema, row, { error: explain });
+  const { data, success } = schema.safeParse(row);
+  // Passing the error map costs a sound row a quarter of its time.
+  const error = success ? undefined : schema.safeParse(row, { error: explain }).error;
   for (const issue of error?.issues ?? []) {
     if (issue.code === 'unrecognized_keys') {
       for (const field of issue.keys)
@@ -61,6 +64,29 @@ function parseRow(
   return isObject(data) && isObject(row) && sameFields(data, row) ? row : data;
 }
 
+/**
+ * For a list whose fields do not depend on one another. A year's attendance repeats a few values
+ * without end, and a row with the fields of the last sound one, and values seen before, is sound.
+ */
+function skippingKnown(parse: RowParser): RowParser {
+  let sound = new Map<string, Set<unknown>>();
+  return (row, index) => {
+    if (!isObject(row)) return parse(row, index);
+    const fields = Object.keys(row);
+    const isKnown =
+      sound.size > 0 &&
+      fields.length === sound.size &&
+      fields.every((field) => sound.get(field)?.has(row[field]));
+    if (isKnown) return row;
+    const parsed = parse(row, index);
+    if (parsed === row)
+      sound = new Map(
+        fields.map((field) => [field, (sound.get(field) ?? new Set()).add(row[field])]),
+      );
+    return parsed;
+  };
+}
+
 // Row by row, so that a large document can be given up after its first problems.
 function parseLists(
   lists: Fields,
@@ -74,7 +100,8 @@ function parseLists(
     if (!list) {
       problems.add(prefix + name, null, null, `Is not one of ${LIST_NAMES.join(', ')}`);
     } else if (Array.isArray(rows)) {
-      parsed[list] = rows.map((row, i) => parseRow(schemas[list], row, prefix + list, i, problems));
+      const parse: RowParser = (row, i) => parseRow(schemas[list], row, prefix + list, i, problems);
+      parsed[list] = rows.map(list === 'attendance' ? skippingKnown(parse) : parse);
     } else if (rows !== undefined) {
       problems.add(prefix + list, null, null, 'Must be a list');
     }

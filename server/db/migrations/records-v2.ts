@@ -64,6 +64,7 @@ export const recordsV2 = [
   `create index "entriesByLooseId" on entries (ltrim(lower(id), '0'), "schoolId")`,
   `create index "remarksByLooseId" on remarks (ltrim(lower(id), '0'), "schoolId")`,
 
+  ...addColumns('schools', `fingerprint text`),
   ...addColumns('students', `withdrawn integer not null default 0`),
   ...addColumns(
     'accounts',

@@ -26,12 +26,16 @@ async function findStatuses(
       where "schoolId" = ${load.schoolId} and "studentId" ${isAmong} and date between ${first} and ${last}
       group by "studentId"`,
   );
-  const registers = new Map(rows.map((row) => [row.studentId, row.register]));
+  const registers = new Map(rows.map((row) => [row.studentId, { text: row.register, place: 0 }]));
   return ({ studentId, date }) => {
-    const register = registers.get(studentId) ?? '';
-    const start = register.indexOf(date);
+    const register = registers.get(studentId);
+    if (!register) return undefined;
+    // Days mostly come in order, so the next is where the last ended.
+    const { text, place } = register;
+    const start = text.startsWith(date, place) ? place : text.indexOf(date);
     if (start < 0) return undefined;
-    return register.slice(start + date.length, register.indexOf(';', start)) as AttendanceStatus;
+    register.place = text.indexOf(';', start) + 1;
+    return text.slice(start + date.length, register.place - 1) as AttendanceStatus;
   };
 }
 

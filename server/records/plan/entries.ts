@@ -40,6 +40,7 @@ function entryOf(
     teacherId: row.teacherId ?? null,
     updatedAt: stored?.updatedAt ?? '',
     arrival: stored?.arrival ?? '',
+    stamp: stored?.stamp ?? 0,
     ...placement,
   });
   // Its lesson decides these, whichever columns the file has.
