@@ -51,7 +51,8 @@ async function findTimetable(
   weekNames: readonly string[],
 ): Promise<ExportedTimetable | undefined> {
   const untis = ofKind(reading, 'untis').map(({ file }) => file);
-  const found = untis.length > 0 || periods ? [readUntis(untis, periods, reading.encoding)] : [];
+  const found =
+    untis.length > 0 || periods ? [await readUntis(untis, periods, reading.encoding)] : [];
   for (const xml of ofKind(reading, 'xml')) {
     const { readAsc } = await import('./asc/read-asc');
     const timetable = readAsc(xml.file, weekNames, reading.encoding);
@@ -90,7 +91,7 @@ export async function readFiles(
 
   const found = await findTables(reading);
   const ignored = new IgnoredColumns(options.ignoreColumn);
-  const read = readTables(found, {
+  const read = await readTables(found, {
     dateOrder: options.dateOrder,
     timeZone: school.timeZone,
     ignored,

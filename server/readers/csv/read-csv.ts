@@ -21,7 +21,11 @@ function delimiterOf(lines: string[], list: TableList): string {
 }
 
 /** One CSV file's rows as typed values. Throws a `RecordsError` that names the file as its list. */
-export function readCsv(source: TableSource, text: string, settings: TableSettings): TablePart {
+export async function readCsv(
+  source: TableSource,
+  text: string,
+  settings: TableSettings,
+): Promise<TablePart> {
   const top = topLines(text, ROWS_TO_SEARCH);
   const lines = top.map(({ line }) => line);
   const delimiter = delimiterOf(lines, source.list);
@@ -32,7 +36,7 @@ export function readCsv(source: TableSource, text: string, settings: TableSettin
   const table = new Table(header);
   const faultIn = shapeChecker(header, delimiter);
   try {
-    splitRows(text.slice(top[rowsAbove]?.start), { delimiter }, (cells, row) => {
+    await splitRows(text.slice(top[rowsAbove]?.start), { delimiter }, (cells, row) => {
       if (row === 1) return;
       const fault = faultIn(cells);
       if (fault) table.report(rowsAbove + row, fault.index, fault.cause);

@@ -8,7 +8,7 @@ import type { TablePart } from './table';
 export type FoundTable = {
   label: string;
   list: TableList | undefined;
-  read(source: TableSource, settings: TableSettings): TablePart;
+  read(source: TableSource, settings: TableSettings): TablePart | Promise<TablePart>;
 };
 
 function tablesByList(tables: FoundTable[]): Map<TableList, FoundTable> {
@@ -35,7 +35,10 @@ function timeZoneIn({ rows, placeOf }: TablePart): string | undefined {
 }
 
 /** Reads every table, so that one refusal has the problems of them all. */
-export function readTables(tables: FoundTable[], settings: TableSettings): TablePart[] {
+export async function readTables(
+  tables: FoundTable[],
+  settings: TableSettings,
+): Promise<TablePart[]> {
   const tableOf = tablesByList(tables);
   const parts: TablePart[] = [];
   const problems: RecordsProblem[] = [];
@@ -45,7 +48,7 @@ export function readTables(tables: FoundTable[], settings: TableSettings): Table
     const table = tableOf.get(list);
     if (!table) continue;
     try {
-      const part = table.read({ label: table.label, list }, { ...settings, timeZone });
+      const part = await table.read({ label: table.label, list }, { ...settings, timeZone });
       if (list.name === 'school') timeZone = timeZoneIn(part) ?? timeZone;
       parts.push(part);
     } catch (error) {

@@ -21,11 +21,11 @@ function dialectOf(top: string): Dialect {
 }
 
 /** The file's rows, from the first that `isData` accepts. Any above it are a title. */
-export function readDif(
+export async function readDif(
   file: string,
   encoding: string | undefined,
   isData: (cells: string[]) => boolean,
-): DifRow[] {
+): Promise<DifRow[]> {
   const name = path.basename(file);
   const text = readText(file, encoding, MOST_EXPORT_MEGABYTES).normalize();
   const top = topLines(text, ROWS_TO_SEARCH);
@@ -35,7 +35,7 @@ export function readDif(
 
   const rows: DifRow[] = [];
   try {
-    splitRows(text.slice(top[rowsAbove]?.start), dialect, (cells, row) => {
+    await splitRows(text.slice(top[rowsAbove]?.start), dialect, (cells, row) => {
       const width = rows[0]?.cells.length ?? cells.length;
       if (cells.length !== width) {
         const cause = `Has ${counted(cells.length, 'field')}, but the first row has ${width}. Is the file cut off?`;

@@ -77,7 +77,11 @@ function fileNumbered(files: string[], number: string): string | undefined {
 }
 
 /** `files` are GPU001.TXT and, for full names, any GPU004.TXT and GPU006.TXT. */
-export function readUntis(files: string[], periods?: Part, encoding?: string): ExportedTimetable {
+export async function readUntis(
+  files: string[],
+  periods?: Part,
+  encoding?: string,
+): Promise<ExportedTimetable> {
   const file = fileNumbered(files, 'GPU001');
   if (!file) {
     const place = periods?.placeOf(null, null) ?? placeIn(files.join(', '));
@@ -89,10 +93,10 @@ export function readUntis(files: string[], periods?: Part, encoding?: string): E
     throw refusal(placeIn(label), cause);
   }
 
-  const subjects = readSubjects(fileNumbered(files, 'GPU006'), encoding);
-  const teachers = readTeachers(fileNumbered(files, 'GPU004'), encoding);
+  const subjects = await readSubjects(fileNumbered(files, 'GPU006'), encoding);
+  const teachers = await readTeachers(fileNumbered(files, 'GPU004'), encoding);
   const lookups = { bells: bellsOf(periods), subjects };
-  const rows = readDif(file, encoding, isLessonRow);
+  const rows = await readDif(file, encoding, isLessonRow);
   const lessons = joinTeams(rows.flatMap((row) => toTeacherRow(row, lookups)));
   for (const { cells, place } of rows) {
     const id = cells[TEACHER];
