@@ -16,6 +16,7 @@ export type Elements = (tag: string) => Element[];
 
 /** Undefined for XML that is not a timetable of aSc's. */
 export function elementsOf(name: string, xml: string): Elements | undefined {
+  if (!xml.trim()) throw refusal(placeIn(name), 'Is empty. Export it again');
   if (!/<timetable[\s>]/.test(xml)) return undefined;
   const byTag = new Map<string, Element[]>();
   let count = 0;

@@ -154,6 +154,7 @@ describe('an aSc export', () => {
     ['class 2: Two classes are named "7B"', EXPORT.replace('"7C"', '"7B"')],
     ['Is damaged or cut off', EXPORT.slice(0, EXPORT.lastIndexOf('<card '))],
     ['Declares XML entities', EXPORT.replace('<timetable', '<!DOCTYPE a [<!ENTITY a "b">]>$&')],
+    ['a.xml: Is empty', ''],
     ['Has no lesson of any class', '<timetable></timetable>'],
   ])('is refused with "%s"', async (message, xml) => {
     expect(await refusal({ 'a.xml': xml }, { school })).toMatch(message);

@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 
-import { readBoolean, readChoice, readNumber, readWeekday, readWeekdays } from './values';
+import {
+  readBoolean,
+  readChoice,
+  readLabel,
+  readNumber,
+  readWeekday,
+  readWeekdays,
+} from './values';
 
 it('reads weekdays by name, number and range', () => {
   expect(['Monday', 'TUE', 'Thurs.', '7'].map(readWeekday)).toEqual([1, 2, 4, 7]);
@@ -11,6 +18,7 @@ it('reads weekdays by name, number and range', () => {
 
 it('reads numbers, answers and choices as people type them', () => {
   expect(['75', '75%', '72,5', '3.0'].map(readNumber)).toEqual([75, 75, 72.5, 3]);
+  expect(['7.0', '７', '07', '1º'].map(readLabel)).toEqual(['7', '7', '07', '1º']);
   expect(['Yes', 'FALSE', '1'].map(readBoolean)).toEqual([true, false, true]);
   expect(readChoice('Behavioural', ['behavioral', 'academic'])).toBe('behavioral');
 });

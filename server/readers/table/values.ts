@@ -44,9 +44,11 @@ export function readWords(text: string): string {
   return text.normalize();
 }
 
-/** Class "7.0" is class 7. Kept as typed, it would match no timetable and raise no error. */
+/** Class "7.0" or "７" is class 7. Kept as typed, it would match no timetable. */
 export function readLabel(text: string): string {
-  return readId(readWords(text)).replace(/^(\d+)[.,]0+$/, '$1');
+  return readId(
+    readWords(text).replace(/[\uff01-\uff5e\xa0]/g, (wide) => wide.normalize('NFKC')),
+  ).replace(/^(\d+)[.,]0+$/, '$1');
 }
 
 export function readList(text: string): string[] {

@@ -136,6 +136,7 @@ describe('an Untis export', () => {
       'row 7: Has 7 fields, but the first row has 9',
     ],
     [untis(['Kra;Kraus']), 'row 1: Is not a row of an Untis timetable'],
+    [untis([WEEK[0].replace('Kra', 'K\nra'), ...WEEK]), 'row 1: Is not a row of an Untis'],
     [untis([]), 'GPU001.TXT: Has no lesson of any class'],
     [untis(WEEK, { 'periods.csv': `${PERIODS}\n5,1:00,1:45` }), 'periods.csv, row 6, startTime'],
     [

@@ -14,8 +14,8 @@ const TEACHER = 2;
 type Lookups = { bells: Map<number, Bell>; subjects: Map<string, string | undefined> };
 
 const isNumber = (text = ''): boolean => /^\d+(\.0+)?$/.test(text);
-const isLessonRow = ([number, , , , , day, period]: string[]): boolean =>
-  period !== undefined && (isNumber(number) || isNumber(day) || isNumber(period));
+const isLessonRow = (cells: string[]): boolean =>
+  isNumber(cells[0]) || cells.filter(isNumber).length > 1;
 
 /** Only a timetable that is kept in minutes gives each lesson a length, as hh:mm. */
 function fillsPeriod(length: string, { startTime, endTime }: Bell): boolean {
