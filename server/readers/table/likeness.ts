@@ -35,19 +35,15 @@ export function isRowNotText(cells: Cell[], columns: Columns): boolean {
 
 /** Whether a row above the header is one of the table's own, as sorting the whole sheet leaves. */
 export function isDataNotTitle(cells: Cell[], columns: Columns): boolean {
-  const filled = filledOf(cells, columns);
-  const isWide = filled.length > MOST_TITLE_CELLS;
-  if (!isWide && filled.length < columns.filter(Boolean).length) {
-    // Such a short row is data only if it has the table's separators and begins with an id.
-    const [first] = cells;
-    if (cells.length < columns.length || !/^\S*\d\S*$/.test(String(first))) return false;
-  }
+  // "Exported:" and a date.
+  if (String(cells[0]).trim().endsWith(':')) return false;
   if (columns.some((column, index) => column?.isRequired && !isFilled(cells[index]))) return false;
 
+  const filled = filledOf(cells, columns);
   const telling = filled.filter(isTelling);
   if (telling.length > 0) return telling.some(fits);
   return filled
     .filter(({ column }) => column.holds === 'id')
     .map(({ cell }) => String(cell).trim())
-    .every((id) => ONE_WORD.test(id) || (isWide && /\d/.test(id)));
+    .every((id) => ONE_WORD.test(id) || (filled.length > MOST_TITLE_CELLS && /\d/.test(id)));
 }
