@@ -9,13 +9,18 @@ import { Row } from '@/components/ui/Row';
 import { Title } from '@/components/ui/Title';
 import type { SchoolDate } from '@/core/api/common';
 import { classOn } from '@/core/rules/siblings';
+import { widestWord } from '@/core/text/fit';
 import { joined } from '@/core/text/text';
 import { useFamily, useStudent } from '@/hooks/use-family';
 import { useToday } from '@/hooks/use-school-time';
 import { column, GUTTER, space } from '@/src/theme/spacing';
+import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/themed-styles';
+import { fontSizeOf } from '@/src/theme/typography';
 
 import { ConnectionBar } from './ConnectionBar';
+
+const SPACED_OUT = 1.2;
 
 type Props = {
   title: string;
@@ -52,6 +57,11 @@ export function Screen({
   const hasSiblings = useFamily().students.length > 1;
   const today = useToday();
   const whose = joined([student.shortName, classOn(student, date ?? today)]);
+  const textScale = useTextScale();
+  const flexBasis = Math.max(
+    widestWord(title) * fontSizeOf(smallTitle ? 'subtitle' : 'title', textScale),
+    widestWord(student.shortName.toUpperCase()) * fontSizeOf('label', textScale) * SPACED_OUT,
+  );
 
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -60,7 +70,12 @@ export function Screen({
           {hasBack && (
             <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
           )}
-          <Title eyebrow={eyebrow ?? whose} title={title} small={smallTitle} />
+          <Title
+            eyebrow={eyebrow ?? whose}
+            title={title}
+            small={smallTitle}
+            style={[styles.title, { flexBasis }]}
+          />
           <Row>
             {actions}
             {hasChip && hasSiblings && <StudentChip />}
@@ -76,6 +91,8 @@ export function Screen({
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
+  // With `flexShrink` as well, Yoga would drop the basis, and the row would never wrap.
+  title: { flexGrow: 1, maxWidth: '100%' },
   top: {
     ...column,
     gap: space.sm,

@@ -6,10 +6,13 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { detailsOf } from '@/core/rules/lesson-labels';
 import { isCancelled, type PageLesson } from '@/core/rules/page-lesson';
+import { widestWord } from '@/core/text/fit';
 import { useTextScale } from '@/src/theme/text-scale';
+import { fontSizeOf } from '@/src/theme/typography';
 
-const LETTER_WIDTH = 9.5;
-const SHORTEST_NAME = 10;
+/** In em: the subject's square, and the least room that a name of short words keeps. */
+const SQUARE = 1;
+const NARROWEST_NAME = 6;
 
 type Props = { item: PageLesson };
 
@@ -27,8 +30,8 @@ type SubjectProps = Props & { namesGroup?: boolean; children: ReactNode };
 export function LessonSubject({ item, namesGroup, children }: SubjectProps): ReactNode {
   const { value, usual } = item.subject;
   const group = namesGroup && (item.group ?? item.teacher)?.value;
-  const longestWord = Math.max(...value.split(' ').map((word) => word.length));
-  const flexBasis = Math.max(longestWord, SHORTEST_NAME) * LETTER_WIDTH * useTextScale();
+  const flexBasis =
+    Math.max(widestWord(value) + SQUARE, NARROWEST_NAME) * fontSizeOf('strong', useTextScale());
   return (
     <Row style={styles.line}>
       <View style={[styles.name, { flexBasis }]}>

@@ -51,9 +51,7 @@ export function Sheet({ title, eyebrow, onClose, footer, children }: Props): Rea
         <View style={styles.head} {...drag.panHandlers}>
           <View style={styles.grip} />
           <View style={styles.titleRow}>
-            <View style={styles.title}>
-              <Title eyebrow={eyebrow} title={title} />
-            </View>
+            <Title eyebrow={eyebrow} title={title} style={styles.title} />
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
         </View>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Text } from './Text';
 
-type Props = { eyebrow: ReactNode; title: string; small?: boolean };
+type Props = { eyebrow: ReactNode; title: string; small?: boolean; style: ViewProps['style'] };
 
-export function Title({ eyebrow, title, small }: Props): ReactNode {
+export function Title({ eyebrow, title, small, style }: Props): ReactNode {
   return (
-    <View style={styles.block}>
+    <View style={style}>
       <Text variant="label" color="accent">
         {eyebrow}
       </Text>
@@ -17,8 +17,3 @@ export function Title({ eyebrow, title, small }: Props): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // With `flexShrink` as well, Yoga would give it no width of its own, and the row would never wrap.
-  block: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -42,3 +42,8 @@ export function fitted(text: string, ems: number, mostLines: number): string[] {
   }
   return lines.slice(0, mostLines).map((line) => line.replace(/^\(([^)]*)$/, '$1'));
 }
+
+/** In em, the least width in which the text wraps without a word being broken. */
+export function widestWord(text: string): number {
+  return Math.max(...text.split(/\s+/).map(widthOf));
+}

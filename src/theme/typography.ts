@@ -60,6 +60,10 @@ export function maxScaleOf(variant: TextVariant): number | undefined {
   return face.maxScale;
 }
 
+export function fontSizeOf(variant: TextVariant, textScale: number): number {
+  return faces[variant].size * Math.min(textScale, maxScaleOf(variant) ?? textScale);
+}
+
 export const typography = StyleSheet.create(
   Object.fromEntries(
     Object.entries<Face>(faces).map(([variant, { font, size, line, maxScale, extra }]) => [
