@@ -3,8 +3,8 @@ import { digest } from '../auth/secrets';
 /** A read, ready to send. */
 export type Answer = { version: string; body: Buffer; gzipped?: Buffer };
 
-function versionOf(json: string): string {
-  return digest(json).slice(0, 16);
+export function versionOf(text: string): string {
+  return digest(text).slice(0, 16);
 }
 
 /** For content that has no `version` field. */
@@ -13,11 +13,12 @@ export function plainAnswer(content: object): Answer {
   return { version: versionOf(json), body: Buffer.from(json) };
 }
 
-/** Adds `version`. It is a hash of the content, so every server gives the same one. */
+/** Adds `version`: unless given, a hash of the content, so that every server gives the same one. */
 export function versionedAnswer<Body extends { version: string }>(
   content: Omit<Body, 'version'>,
+  given?: string,
 ): Answer {
   const json = JSON.stringify(content);
-  const version = versionOf(json);
+  const version = given ?? versionOf(json);
   return { version, body: Buffer.from(`${json.slice(0, -1)},"version":"${version}"}`) };
 }

@@ -1,47 +1,50 @@
-import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import { sql as raw } from 'kysely';
 
-import type { Month } from '@/core/api/common';
 import type { Entry } from '@/core/api/diary';
 import { compareText } from '@/core/collections';
-import { addDays, appliesOn } from '@/core/schedule/calendar';
 
 import type { Caller } from '../auth/caller';
 import { takersOf } from '../db/classes';
-import type { LessonRows } from '../db/schedules';
-import type { Span, Tables } from '../db/tables';
+import type { Span } from '../db/tables';
 import { teacherName } from '../db/teacher-name';
-import { lessonRowsOf } from './schedule';
-import { rememberForYear } from './school';
+import { rememberShown } from './shown-entries';
+import type { ShownEntries } from './shown-entries';
 
-export type ClassEntry = { entry: Entry; takers: string[] | null };
+export type ClassEntry = { entry: Entry; takers: string[] | null; stamp: number };
 
-/** Dates compare as text, so the 31st serves as the end of any month. */
-export function spanOfMonth(month: Month): Span {
-  return { validFrom: `${month}-01`, validTo: `${month}-31` };
-}
+// Read in the entries' own query, so that no load can come between a subject and its stamp.
+const ITS_CHANGE = raw`from changes
+  join slots on slots."schoolId" = changes."schoolId" and slots.id = changes."slotId"
+  where changes."schoolId" = entries."schoolId" and changes."slotId" = entries."slotId"
+    and changes.date = entries.date and changes.date between "validFrom" and "validTo"
+    and slots."classKey" = entries."classKey"`;
+const CHANGE_COLUMNS = [
+  raw<string | null>`(select changes.subject ${ITS_CHANGE})`.as('changedSubject'),
+  raw<string | null>`(select slots."studentIds" ${ITS_CHANGE})`.as('changedFor'),
+] as const;
 
 /** A change is as private as its slot, so it renames only an entry whose readers all take that. */
-function changedSubject(
-  { slots, changes }: LessonRows,
-  entry: Pick<Entry, 'slotId' | 'date'>,
+function changedSubjectFor(
   takers: string[] | null,
+  row: Record<'changedSubject' | 'changedFor', string | null>,
 ): string | null {
-  const change = changes.find(({ slotId, date }) => slotId === entry.slotId && date === entry.date);
-  const slot =
-    change && slots.find((form) => form.id === entry.slotId && appliesOn(form, entry.date));
-  if (!slot) return null;
-  const group = takersOf(slot);
-  return !group || takers?.every((id) => group.includes(id)) ? change.subject : null;
+  const group = takersOf({ studentIds: row.changedFor });
+  return !group || takers?.every((id) => group.includes(id)) ? row.changedSubject : null;
 }
 
-async function findEntries(
-  caller: Caller,
-  classKey: string,
-  which: ExpressionOrFactory<Tables, 'entries', SqlBool>,
-): Promise<ClassEntry[]> {
-  const rows = await caller.sql
-    .selectFrom('entries')
-    .select(['id', 'slotId', 'date', 'subject', 'topic', 'homework', 'homeworkDue', 'test'])
+async function findEntries(shown: ShownEntries): Promise<ClassEntry[]> {
+  const rows = await shown
+    .select([
+      'id',
+      'slotId',
+      'date',
+      'subject',
+      'topic',
+      'homework',
+      'homeworkDue',
+      'test',
+      'stamp',
+    ])
     .select([
       'teacherId',
       teacherName('entries'),
@@ -50,19 +53,15 @@ async function findEntries(
       'studentIds',
       'arrival',
     ])
-    .where('schoolId', '=', caller.schoolId)
-    .where('classKey', '=', classKey)
-    .where(which)
+    .select(CHANGE_COLUMNS)
     .execute();
   rows.sort((a, b) => compareText(a.date, b.date) || compareText(a.arrival, b.arrival));
 
-  const { slots, changes } = await lessonRowsOf(caller, [classKey]);
-  const renamed = { slots, changes: changes.filter(({ subject }) => subject) };
   return rows.map((row) => {
     const { id, slotId, date, topic, homework, homeworkDue, teacherId, teacherName, updatedAt } =
       row;
     const takers = takersOf(row);
-    const subject = row.subject ?? changedSubject(renamed, row, takers) ?? row.slotSubject;
+    const subject = row.subject ?? changedSubjectFor(takers, row) ?? row.slotSubject;
     const test = row.test === 1;
     return {
       entry: {
@@ -79,30 +78,12 @@ async function findEntries(
         updatedAt,
       },
       takers,
+      stamp: row.stamp,
     };
   });
 }
 
-/** One query serves a month to everyone in the class. */
-export function classMonth(caller: Caller, classKey: string, month: Month): Promise<ClassEntry[]> {
-  const { validFrom, validTo } = spanOfMonth(month);
-  return caller.remember(['month', classKey, month], () =>
-    findEntries(caller, classKey, (eb) => eb.between('date', validFrom, validTo)),
-  );
-}
-
-/** Homework from before this year that was still due when the last one ended. */
-export function carriedHomework(caller: Caller, classKey: string): Promise<ClassEntry[]> {
-  return rememberForYear(caller, ['carried', classKey], ({ details, year }) => {
-    const eve = addDays(year.academicYearStart, -1);
-    const lastYear = details.years.findLast(({ academicYearEnd }) => academicYearEnd <= eve);
-    const end = lastYear?.academicYearEnd ?? eve;
-    return findEntries(caller, classKey, (eb) =>
-      eb.and([
-        eb.between('date', addDays(end, -365), eve),
-        eb('homeworkDue', '>', end),
-        eb('homework', '!=', ''),
-      ]),
-    );
-  });
+/** One query serves those dates to everyone in the class. */
+export function classEntries(caller: Caller, classKey: string, days: Span): Promise<ClassEntry[]> {
+  return rememberShown(caller, 'entries', classKey, days, findEntries);
 }

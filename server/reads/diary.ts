@@ -1,80 +1,94 @@
+import { sql as raw } from 'kysely';
+
 import type { Month, SchoolDate } from '@/core/api/common';
-import type { DiaryEntries, Entry } from '@/core/api/diary';
-import { idsOf } from '@/core/collections';
-import { appliesOn, monthOf, monthsOfYear } from '@/core/schedule/calendar';
+import type { DiaryEntries, Versions } from '@/core/api/diary';
+import { groupBy, idsOf } from '@/core/collections';
+import { appliesOn, monthOf } from '@/core/schedule/calendar';
 
 import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
-import { isTakenBy } from '../db/classes';
-import { ALWAYS, overlap, spanOfYear } from '../db/spans';
-import type { Span } from '../db/tables';
-import { versionedAnswer } from './answer';
+import { isTakenBy, takersOf } from '../db/classes';
+import { overlap } from '../db/spans';
+import type { InClass, Span } from '../db/tables';
+import { versionedAnswer, versionOf } from './answer';
 import type { Answer } from './answer';
-import { carriedHomework, classMonth, spanOfMonth } from './class-entries';
+import { classEntries } from './class-entries';
 import type { ClassEntry } from './class-entries';
-import { schoolToday } from './school';
+import { rememberShown } from './shown-entries';
 
-/** Of each class's entries, those for the student on the dates when they were in it. */
-async function seenBy(
-  student: VisibleStudent,
-  span: Span | undefined,
-  entriesOf: (classKey: string) => Promise<ClassEntry[]>,
-): Promise<Entry[]> {
-  const entries: Entry[] = [];
-  for (const membership of student.memberships) {
-    const days = span && overlap(span, membership);
-    if (!days) continue;
-    for (const { entry, takers } of await entriesOf(membership.classKey)) {
-      if (appliesOn(days, entry.date) && isTakenBy(takers, student.id)) entries.push(entry);
-    }
-  }
-  return entries;
+/** The entries of one month that have the same readers. */
+type Tally = Pick<ClassEntry, 'takers' | 'stamp'> & { month: Month };
+
+/** Dates compare as text, so the 31st serves as the end of any month. */
+export function spanOfMonth(month: Month): Span {
+  return { validFrom: `${month}-01`, validTo: `${month}-31` };
 }
 
-/** The span lies within one month. */
-async function entriesIn(caller: Caller, student: VisibleStudent, span: Span): Promise<Entry[]> {
-  const year = spanOfYear((await schoolToday(caller)).year);
-  const entries = await seenBy(student, overlap(span, year), (classKey) =>
-    classMonth(caller, classKey, monthOf(span.validFrom)),
-  );
-  if (span.validFrom >= year.validFrom) return entries;
-  return [
-    ...(await seenBy(student, span, (classKey) => carriedHomework(caller, classKey))),
-    ...entries,
-  ];
+/** From the sum of the entries' stamps, which the database can give without handing them over. */
+function versionOfStamps(parts: { stamp: number }[]): string {
+  return versionOf(String(parts.reduce((sum, { stamp }) => sum + stamp, 0)));
 }
 
-/** Keyed by the entries themselves, so that classmates who see the same ones share one answer. */
-export function answerWith(caller: Caller, entries: Entry[]): Promise<Answer> {
-  return caller.remember(['entries', idsOf(entries).join('\0')], async () =>
-    versionedAnswer<DiaryEntries>({ entries }),
-  );
-}
-
-export function entriesOfDay(
-  caller: Caller,
-  student: VisibleStudent,
-  date: SchoolDate,
-): Promise<Entry[]> {
-  return entriesIn(caller, student, { validFrom: date, validTo: date });
-}
-
-export function entriesOfMonth(
+export async function entriesOfMonth(
   caller: Caller,
   student: VisibleStudent,
   month: Month,
-): Promise<Entry[]> {
-  return entriesIn(caller, student, spanOfMonth(month));
+): Promise<ClassEntry[]> {
+  const days = spanOfMonth(month);
+  const seen: ClassEntry[] = [];
+  for (const membership of student.memberships.filter((held) => overlap(held, days))) {
+    for (const found of await classEntries(caller, membership.classKey, days)) {
+      if (appliesOn(membership, found.entry.date) && isTakenBy(found.takers, student.id))
+        seen.push(found);
+    }
+  }
+  return seen;
 }
 
-export async function allEntries(caller: Caller, student: VisibleStudent): Promise<Entry[]> {
-  const { year } = await schoolToday(caller);
-  const entries = await seenBy(student, ALWAYS, (classKey) => carriedHomework(caller, classKey));
-  for (const month of monthsOfYear(year)) {
-    const days = overlap(spanOfMonth(month), spanOfYear(year));
-    entries.push(
-      ...(await seenBy(student, days, (classKey) => classMonth(caller, classKey, month))),
-    );
-  }
-  return entries;
+export async function entriesOfDay(
+  caller: Caller,
+  student: VisibleStudent,
+  date: SchoolDate,
+): Promise<ClassEntry[]> {
+  const month = await entriesOfMonth(caller, student, monthOf(date));
+  return month.filter(({ entry }) => entry.date === date);
+}
+
+/** Keyed by the entries themselves, so that classmates who see the same ones share one answer. */
+export function answerWith(caller: Caller, found: ClassEntry[]): Promise<Answer> {
+  const entries = found.map(({ entry }) => entry);
+  return caller.remember(['answer', idsOf(entries).join('\0')], async () =>
+    versionedAnswer<DiaryEntries>({ entries }, versionOfStamps(found)),
+  );
+}
+
+function talliesOf(caller: Caller, membership: InClass & Span): Promise<Tally[]> {
+  return rememberShown(caller, 'tallies', membership.classKey, membership, async (shown) => {
+    const rows = await shown
+      .select((eb) => [
+        raw<Month>`substr(date, 1, 7)`.as('month'),
+        'studentIds',
+        eb.fn.sum('stamp').as('sum'),
+      ])
+      .groupBy(['month', 'studentIds'])
+      .orderBy('month')
+      .execute();
+    return rows.map((row) => ({ month: row.month, takers: takersOf(row), stamp: Number(row.sum) }));
+  });
+}
+
+export async function monthVersions(
+  caller: Caller,
+  student: VisibleStudent,
+): Promise<Versions['months']> {
+  const tallies: Tally[] = [];
+  for (const membership of student.memberships)
+    tallies.push(...(await talliesOf(caller, membership)));
+  const own = tallies.filter(({ takers }) => isTakenBy(takers, student.id));
+  return Object.fromEntries(
+    [...groupBy(own, ({ month }) => month)].map(([month, parts]) => [
+      month,
+      versionOfStamps(parts),
+    ]),
+  );
 }

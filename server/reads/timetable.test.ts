@@ -122,3 +122,24 @@ it("takes a request for exactly the serving teachers whom the student's pages na
   }
   expect(accepted).toEqual(['rao', 'covers', 'wrote', 'remarked']);
 });
+
+it('shows no withdrawn student, and of a withdrawn slot only its past', async () => {
+  const { mother, school } = await oakServer();
+  await school.load({
+    slots: [{ ...SUPPORT, validFrom: '2026-12-01' }],
+    changes: ['2027-01-04', '2027-01-18'].map((date) => ({
+      slotId: 'support',
+      date,
+      room: 'Hall',
+    })),
+  });
+  const kept = { students: [student(), student({ id: 'chloe', name: 'Chloe' })], slots: [slot()] };
+  expect(await school.outcome('PUT', '/school/records?complete', kept)).toBe('200');
+
+  expect(idsOf((await mother.get('/me')).students)).toEqual(['asha']);
+  expect(await mother.outcome('GET', '/students/ben/diary/months')).toBe('403 access_denied');
+  expect(await mother.get('/students/asha/timetable')).toMatchObject({
+    slots: [{ id: 'mon-1' }, { id: 'support', validTo: '2027-01-10' }],
+    changes: [{ date: '2027-01-04' }],
+  });
+});

@@ -1,5 +1,5 @@
 import type { Timetable } from '@/core/api/timetable';
-import { compareText } from '@/core/collections';
+import { compareText, idsOf } from '@/core/collections';
 
 import type { VisibleStudent } from '../auth/access';
 import type { Caller } from '../auth/caller';
@@ -7,7 +7,7 @@ import { findRows } from '../db/bulk';
 import type { Tables } from '../db/tables';
 import { versionedAnswer } from './answer';
 import type { Answer } from './answer';
-import { allEntries } from './diary';
+import { entriesOfMonth, monthVersions } from './diary';
 import { studentSchedule } from './schedule';
 import { rememberForYear } from './school';
 
@@ -36,19 +36,27 @@ export function readTimetable(caller: Caller, student: VisibleStudent): Promise<
   );
 }
 
+/** The cheapest to find come first. */
+async function* teacherIdsOf(
+  caller: Caller,
+  student: VisibleStudent,
+): AsyncGenerator<(string | null)[]> {
+  yield idsOf((await timetableOf(caller, student)).teachers);
+  const remarks = await findRows(caller, 'remarks', 'studentId', [student.id]);
+  yield remarks.map((remark) => remark.teacherId);
+  for (const month of Object.keys(await monthVersions(caller, student)).reverse()) {
+    yield (await entriesOfMonth(caller, student, month)).map(({ entry }) => entry.teacherId);
+  }
+}
+
 /** One whom the student's timetable, remarks or diary names, even if they have left since. */
 export async function findStudentTeacher(
   caller: Caller,
   student: VisibleStudent,
   teacherId: string,
 ): Promise<Tables['teachers'] | undefined> {
-  const [teacher] = await findRows(caller, 'teachers', 'id', [teacherId]);
-  if (!teacher) return undefined;
-  const isTheirs = (record: { teacherId: string | null }): boolean =>
-    record.teacherId === teacherId;
-  const isNamed =
-    (await timetableOf(caller, student)).teachers.some(({ id }) => id === teacherId) ||
-    (await findRows(caller, 'remarks', 'studentId', [student.id])).some(isTheirs) ||
-    (await allEntries(caller, student)).some(isTheirs);
-  return isNamed ? teacher : undefined;
+  for await (const ids of teacherIdsOf(caller, student)) {
+    if (ids.includes(teacherId)) return (await findRows(caller, 'teachers', 'id', [teacherId]))[0];
+  }
+  return undefined;
 }

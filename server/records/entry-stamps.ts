@@ -27,7 +27,7 @@ async function restamp(load: Load, column: RawBuilder<unknown>, values: string[]
  */
 export async function stampEntries(load: Load): Promise<void> {
   const { plan } = load;
-  for (const { after } of plan.entries.saved) Object.assign(after, { stamp: randomInt(STAMPS) });
+  for (const { after } of plan.entries.saved) after.stamp = randomInt(STAMPS);
 
   const renamed = plan.teachers.saved.flatMap(({ before, after }) =>
     before && before.name !== after.name ? after.id : [],
