@@ -147,7 +147,7 @@ describe('reading CSV files', () => {
     ['links.csv', 'a1,s1,parent\naccountId,studentId,relation\nb1,s1,parent'],
     ['students.csv', 'ADM 1,Zoë Okafor,7\nid,name,className'],
     ['entries.csv', 'e1,03/04/2027,,\nid,date,topic,homework'],
-    ['teachers.csv', 'Ms Hughes,hughes\nname,id,subjects'],
+    ['teachers.csv', 'Ms Hughes,hughes,\nname,id,subjects'],
     ['deleted-students.csv', '007\nid\ns1'],
   ])('refuses data that was sorted above the header of %s', async (name, text) => {
     expect(await refusal({ [name]: text })).toMatch(`${name}, row 1: Looks like data`);

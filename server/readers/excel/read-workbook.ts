@@ -20,7 +20,9 @@ function hasHeadings({ rows }: Sheet): boolean {
 function readSheet(source: TableSource, { rows }: Sheet, settings: TableSettings): TablePart {
   const top = Array.from({ length: ROWS_TO_SEARCH }, (): Cell[] => []);
   for (const { number, cells } of rows) if (number <= top.length) top[number - 1] = cells;
-  const header = findHeader(source, top, settings);
+  const width = Math.max(...top.map((cells) => cells.length));
+  const padded = top.map((cells) => Array.from({ length: width }, (_, i) => cells[i] ?? ''));
+  const header = findHeader(source, padded, settings);
   const table = new Table(header);
   for (const { number, cells } of rows) if (number > header.rowNumber) table.add(cells, number);
   return table.finish();

@@ -42,6 +42,8 @@ export function isDataNotTitle(cells: Cell[], columns: Columns): boolean {
   const filled = filledOf(cells, columns);
   const telling = filled.filter(isTelling);
   if (telling.length > 0) return telling.some(fits);
+  // With only text to go by, a title with a comma in it shows by lacking the other separators.
+  if (cells.length <= columns.findLastIndex(Boolean)) return false;
   return filled
     .filter(({ column }) => column.holds === 'id')
     .map(({ cell }) => String(cell).trim())
