@@ -2,7 +2,7 @@ import { documentError } from './problems';
 
 // Each limit is beyond any real document. Its shortest row is `{"date":"2027-01-26"},` and its
 // shortest item `"a",`.
-const [CHARS_PER_OBJECT, CHARS_PER_VALUE] = [21, 4];
+const [CHARS_PER_OBJECT, CHARS_PER_TEXT] = [21, 4];
 /** Lets a small document's faults be told by row and field. */
 const SLACK = 5000;
 const MOST_DEPTH = 16;
@@ -38,7 +38,9 @@ function fault(what: string, position: number): Error {
  */
 export function checkJsonShape(text: string): void {
   let objectsLeft = text.length / CHARS_PER_OBJECT + SLACK;
-  let valuesLeft = text.length / CHARS_PER_VALUE + SLACK;
+  let textsLeft = text.length / CHARS_PER_TEXT + SLACK;
+  // No long list is of numbers, so a text or an object goes with nearly every comma.
+  let commasLeft = SLACK;
   /** Where each open object began, and for each name where the last object with it did. */
   const open: number[] = [];
   const owners = new Map<number, number>();
@@ -47,10 +49,12 @@ export function checkJsonShape(text: string): void {
   for (let i = 0; i < text.length; i++) {
     const char = text.charCodeAt(i);
     if (char === QUOTE) {
+      if (--textsLeft < 0) throw fault('too many values for its size', i);
+      commasLeft++;
       start = i + 1;
       i = end = endOfText(text, start);
     } else if (char === COMMA) {
-      if (--valuesLeft < 0) throw fault('too many values for its size', i);
+      if (--commasLeft < 0) throw fault('too many items that are neither rows nor text', i);
     } else if (char === COLON) {
       // A colon with no name before it is the parser's to report.
       if (start === 0) return;
@@ -62,6 +66,7 @@ export function checkJsonShape(text: string): void {
       start = 0;
     } else if (char === BRACE || char === BRACKET) {
       if (--objectsLeft < 0) throw fault('too many rows for its size', i);
+      commasLeft++;
       if (open.push(i) > MOST_DEPTH) throw fault('lists or objects nested too deeply', i);
     } else if (char === END_BRACE || char === END_BRACKET) open.pop();
   }

@@ -44,7 +44,8 @@ it('reads the densest documents that are right', () => {
 
 it.each([
   ['too many rows for its size', `{"entries":[${many(1e4, () => '{}')}]}`],
-  ['too many values for its size', `{"entries":[${many(2e4, () => '0')}]}`],
+  ['too many values for its size', `{"entries":[${many(3e4, () => '""')}]}`],
+  ['too many items that are neither rows', `{"entries":[${many(1e4, () => '0.5')}]}`],
   ['too many unknown fields', `{"entries":[{${many(1e3, (i) => `"f${i}":0`)}}]}`],
   ['a name that is far too long', `{"${'a'.repeat(1e3)}":[]}`],
   ['a text that is far too long', `["${'a'.repeat(2e6)}"]`],
