@@ -27,4 +27,4 @@ function project(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(project) };
+module.exports = { testTimeout: 240_000, projects: ['ios', 'android'].map(project) };

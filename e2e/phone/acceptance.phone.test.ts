@@ -143,6 +143,6 @@ describe('signed in', () => {
     const current = await phone.screen.findByLabelText(/Science.*, now$/);
     expect(styleOf(current).backgroundColor).toBe(palettes.light.selected);
     expect(phone.screen.getAllByText(/^(Mon|Tue|Wed|Thu|Fri|Sat)\b/).length).toBe(6);
-    expect(phone.screen.getAllByText(/^P\d$/).length).toBe(6);
+    expect(phone.screen.getAllByLabelText(/January, Period \d/).length).toBe(5 * 6);
   });
 });

@@ -59,7 +59,8 @@ class Phone {
   async start() {
     await this.boot('active');
     this.library = jest.requireActual('@testing-library/react-native/pure');
-    this.library.configure({ asyncUtilTimeout: 20_000 });
+    // With a cold cache, Babel compiles the libraries while a test waits for its first screen.
+    this.library.configure({ asyncUtilTimeout: 60_000 });
     // Answers come from a real server at any moment, which React's test mode would warn of.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     const { Root } = jest.requireActual('@/navigation/Root');

@@ -8,8 +8,8 @@ test("the bar goes by the connection, and netinfo's own polling and verdict are 
 
   for (const isConnected of [true, null]) {
     phone.reportConnection({ isConnected: false, isInternetReachable: false });
-    await phone.screen.findByText(/^Offline/);
+    await phone.screen.findAllByText(/^Offline/);
     phone.reportConnection({ isConnected, isInternetReachable: false });
-    await phone.until(() => expect(phone.screen.queryByText(/^Offline/)).toBeNull());
+    await phone.until(() => expect(phone.screen.queryAllByText(/^Offline/).length).toBe(0));
   }
 });

@@ -1,6 +1,10 @@
+import { monthsOfYear } from '@/core/schedule/calendar';
+
 import { entry, mapleSchool, slot, TODAY } from '../../support/school';
 
 const TOMORROW = '2027-01-12';
+// So that the attendance chart has all its bars.
+const TWELVE_MONTHS = { academicYearStart: '2026-02-01', academicYearEnd: '2027-01-31' };
 const WEEKDAYS = [1, 2, 3, 4, 5];
 
 const LONGER = {
@@ -72,7 +76,7 @@ export function hardSchool() {
   const isKept = ({ id, slotId = id }) => !slotId.startsWith('cara');
   const records = {
     ...maple,
-    school: { ...maple.school, weekNames: ['Odd', 'Even'] },
+    school: { ...maple.school, ...TWELVE_MONTHS, weekNames: ['Odd', 'Even'] },
     slots: [
       ...maple.slots.filter(isKept).map((kept) => ({ ...kept, room: 'Laboratory 114' })),
       ...blockSlots(),
@@ -96,11 +100,13 @@ export function hardSchool() {
     ],
     attendance: [
       ...maple.attendance,
-      ...['2026-09-08', '2026-10-08', '2027-01-08', '2027-01-20'].map((date) => ({
-        studentId: 'asha',
-        date,
-        status: 'absent',
-      })),
+      ...[...monthsOfYear(TWELVE_MONTHS).map((month) => `${month}-08`), '2027-01-20'].map(
+        (date) => ({
+          studentId: 'asha',
+          date,
+          status: 'absent',
+        }),
+      ),
     ],
   };
   const lengthen = (key, value) => (key === 'subject' ? LONGER_SUBJECTS : LONGER)[value] ?? value;

@@ -58,6 +58,10 @@ function addBoxes(element, parent, owners, stage) {
   }
 }
 
+function shift({ style }, direction) {
+  return (style.transform ?? []).reduce((sum, step) => sum + (step[direction] ?? 0), 0);
+}
+
 /** The rendered tree's views, each with its place in the window. Screens out of sight are empty. */
 export async function layOut(root, window) {
   const Yoga = await loading;
@@ -74,7 +78,12 @@ export async function layOut(root, window) {
   for (const box of stage.boxes) {
     const { left, top, width, height } = box.node.getComputedLayout();
     const place =
-      box.type === 'Modal' ? { x: 0, y: 0 } : { x: box.parent.x + left, y: box.parent.y + top };
+      box.type === 'Modal'
+        ? { x: 0, y: 0 }
+        : {
+            x: box.parent.x + left + shift(box, 'translateX'),
+            y: box.parent.y + top + shift(box, 'translateY'),
+          };
     Object.assign(box, { ...place, width, height, layout: { x: left, y: top, width, height } });
   }
   top.node.freeRecursive();

@@ -23,6 +23,9 @@ jest.mock('@/components/layout/Floating', () => {
   return { Floating: (props) => createElement(Floating, { ...props, lifetimeMs: 3_600_000 }) };
 });
 
+// A sheet is in its place at once.
+jest.mock('@/hooks/use-reduced-motion', () => ({ useReducedMotion: () => true }));
+
 beforeAll(() => phone.signIn());
 
 for (const [path, landmark] of [
