@@ -183,6 +183,14 @@ test('on reconnecting, edits and deletions arrive, and only their months are fet
   ]);
 });
 
+test('a clock that was set back does not stop the sync', async ({ app, office, page }) => {
+  await app.signIn(`/diary/${TODAY}`);
+  await app.downloaded();
+  await page.clock.setSystemTime(new Date('2027-01-11T08:30:00Z'));
+  await office.load({ entries: [entry('friction', 'asha-1-3', TODAY, 'Gravity')] });
+  await expect(app.period(3)).toContainText('Gravity');
+});
+
 test('damaged entries are dropped and fetched again, and a day without its month says so', async ({
   app,
   page,
@@ -238,16 +246,20 @@ test('a full store gives up the farthest months for a draft, and no screen break
   expect(months.filter((key) => /2026-1[0-2]|2027-0[1-4]/.test(key))).toHaveLength(21);
 });
 
-test('a remark read offline stays read and is sent later, for this account alone', async ({
-  app,
-  context,
-  page,
-}) => {
+async function readRemarkOffline(app, context) {
   await app.signIn('/more/remarks');
   await app.downloaded();
   await context.setOffline(true);
   await app.button(/Explained her method/).click();
   await app.button('Back').click();
+}
+
+test('a remark read offline stays read and is sent later, for this account alone', async ({
+  app,
+  context,
+  page,
+}) => {
+  await readRemarkOffline(app, context);
   await expect(app.button(/Unread/)).toHaveCount(2);
 
   const sent = page.waitForResponse(/remarks\/academic\/read/);
@@ -266,11 +278,7 @@ test('a read made offline does not cover what the school rewrote meanwhile', asy
   context,
   office,
 }) => {
-  await app.signIn('/more/remarks');
-  await app.downloaded();
-  await context.setOffline(true);
-  await app.button(/Explained her method/).click();
-  await app.button('Back').click();
+  await readRemarkOffline(app, context);
   await office.load({ remarks: [{ ...mapleSchool().remarks[0], text: 'Copied her method.' }] });
 
   await context.setOffline(false);

@@ -141,6 +141,7 @@ test('a teacher whom the school deleted is not offered, though their slots remai
 }) => {
   await app.button('Choose a teacher').click();
   await expect(app.role('radio', /^Mx/)).toHaveCount(6);
+  await app.downloaded();
   await office.load({ deleted: { teachers: ['Mathematics'] } });
   await expect(app.role('radio', /^Mx/)).toHaveCount(5);
   await expect(app.role('radio', /^Mx Abel/)).toHaveCount(0);

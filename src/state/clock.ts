@@ -2,6 +2,9 @@ import { create } from 'zustand';
 
 const MINUTE_MS = 60_000;
 
+/** A `staleTime`. With 0, what was fetched before the clock was set back would count as fresh. */
+export const NEVER_FRESH = -Infinity;
+
 function thisMinute(): number {
   return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 }

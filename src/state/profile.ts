@@ -6,6 +6,7 @@ import { fetchProfile } from '@/src/services/auth-api';
 
 import { forgetNotices } from './banner';
 import { eraseCache } from './cache-storage';
+import { NEVER_FRESH } from './clock';
 import { useDrafts } from './drafts';
 import { eraseUnlinked, isLinked, useStoredFamily } from './family';
 import { chooseStudent, usePreferences } from './preferences';
@@ -54,7 +55,7 @@ export const profileQuery = {
     acceptProfile(await fetchProfile());
     return null;
   },
-  staleTime: 0,
+  staleTime: NEVER_FRESH,
 };
 
 export async function reloadProfile(): Promise<void> {

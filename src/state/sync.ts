@@ -10,6 +10,7 @@ import { fetchVersions, monthResource, type Resource } from '@/src/services/stud
 
 import { CHECKED_AT } from './cache-format';
 import { eraseCached } from './cache-storage';
+import { NEVER_FRESH } from './clock';
 import { isLinked, linkedStudents, useStoredFamily } from './family';
 import { forgetDenials, profileQuery, reloadProfile } from './profile';
 import { queryClient, resourceQuery } from './query-client';
@@ -27,7 +28,7 @@ async function bringUpTo(scope: Scope, name: Resource, version: string): Promise
   const held = await queryClient.ensureQueryData(query);
   if (held.version === version) return;
   await queryClient.cancelQueries(query);
-  if (isLinked(scope)) await queryClient.fetchQuery({ ...query, staleTime: 0 });
+  if (isLinked(scope)) await queryClient.fetchQuery({ ...query, staleTime: NEVER_FRESH });
 }
 
 function yearsMonths(): Month[] {
@@ -93,7 +94,7 @@ export function syncQuery(scope: Scope): UseQueryOptions<number> {
   return {
     queryKey: studentKey(scope, CHECKED_AT),
     queryFn: ({ signal }) => syncStudent(scope, signal),
-    staleTime: 0,
+    staleTime: NEVER_FRESH,
   };
 }
 

@@ -58,6 +58,9 @@ test('it opens whole with no signal', async () => {
 
 test('the first sync fetches the year afresh, reports the read and takes up the news, and the draft goes once', async () => {
   await upgrade();
+  // This server catches up with the fixture's event cursor, which counts the school's writes.
+  for (const day of [1, 2, 3, 4, 5])
+    await phone.loadRecords({ holidays: [{ date: `2027-03-0${day}`, title: 'Spring break' }] });
   const remark = { id: 'new', studentId: 'ben', category: 'academic', text: 'Good work.' };
   await phone.loadRecords({ remarks: [{ ...remark, createdAt: '2027-01-11T09:00:00Z' }] });
   await phone.start();
