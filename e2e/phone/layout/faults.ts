@@ -83,6 +83,8 @@ export function faultsIn(boxes, window) {
       const fault = faultOf(text, texts, window);
       return fault ? `${nameOf(text.box)} ${fault}` : [];
     }),
-    ...boxes.filter(isCrowdedOut).map((box) => `${nameOf(box)} has no room to scroll in`),
+    ...boxes
+      .filter(isCrowdedOut)
+      .map((box) => `${nameOf(box)} has only ${Math.round(box.parent.height)} points to scroll in`),
   ];
 }

@@ -99,7 +99,7 @@ export function hardSchool() {
       { date: '2027-01-16', follows: 3, title: 'Open morning for prospective families' },
     ],
     attendance: [
-      ...maple.attendance,
+      ...maple.attendance.filter(({ date }) => !date.endsWith('-08')),
       ...[...monthsOfYear(TWELVE_MONTHS).map((month) => `${month}-08`), '2027-01-20'].map(
         (date) => ({
           studentId: 'asha',
