@@ -44,6 +44,24 @@ describe.concurrent.each(DATABASES)('import on $name', ({ url }) => {
     expect([await status('s1'), await status('s2')]).toEqual([403, 200]);
   });
 
+  it('reads the long files again only if they, or anything else, changed', async (test) => {
+    const { diary } = await installOakfield(test, url);
+    cpSync(`${EXAMPLES}/csv`, path.join(diary.folder, 'export'), { recursive: true });
+    const load = () => diary.run('import', 'oakfield', 'export');
+    const { stdout, stderr } = await load();
+    expect(stdout).toContain(UNCHANGED);
+    expect(stderr).toContain('slots.csv');
+    expect(stderr).not.toContain('entries.csv');
+
+    await diary.succeed('import', 'oakfield', `${EXAMPLES}/update.json`);
+    expect((await load()).stdout).toMatch(/entries +1 +0 +0\nattendance +0 +1 +0/);
+    diary.write('export/attendance.csv', example('attendance.csv').replace('excused', 'present'));
+    expect((await load()).stdout).toMatch(/attendance +0 +1 +0/);
+    diary.write('export/teachers.csv', example('teachers.csv').replace('Ms', 'Dr'));
+    expect((await load()).stdout).toMatch(/teachers +0 +1 +0\nImported/);
+    expect((await load()).stdout).toContain(UNCHANGED);
+  });
+
   it('counts a dry run as it would the real one, and keeps nothing', async (test) => {
     const { diary } = await installOakfield(test, url);
     const counts = /entries +1 +0 +1\nattendance +0 +1 +0\n/;
@@ -64,6 +82,31 @@ describe.concurrent('import', () => {
     expect(code).toBe(1);
     expect(stderr).toContain('attendance.csv, row 4, Student ID: "s9" is not among');
     expect(await diary.succeed('import', 'oakfield', `${EXAMPLES}/csv`)).toMatch(/school +1 +0 +0/);
+  });
+
+  it('asks what a full list means by leaving a child out, and names who loses them', async (test) => {
+    const { diary } = await installOakfield(test);
+    diary.write('students.csv', example('students.csv').replace(/s2.*\n/, ''));
+    const load = (...options) => diary.run('import', 'oakfield', 'students.csv', ...options);
+
+    expect((await load()).stderr).toMatch(/students.csv: .*Tobi Okafor \(s2\).*--complete/);
+    expect((await load('--partial')).stdout).toContain(UNCHANGED);
+    const { stdout } = await load('--complete');
+    expect(stdout).toContain('Grace Okafor <grace@family.example> loses Tobi Okafor (s2)');
+    expect(stdout).toContain('Withdrawn:\n  students: Tobi Okafor (s2)');
+  });
+
+  it('replaces one timetable export with the next from a date', async (test) => {
+    const { diary } = await installOakfield(test);
+    diary.write('periods.csv', 'period,startTime,endTime\n1,08:30,09:20\n');
+    const load = (subject, ...options) => {
+      const file = diary.write('GPU001.TXT', `1;"07b";"Hu";"${subject}";"12";3;1;;\n`);
+      return diary.succeed('import', 'oakfield', file, 'periods.csv', ...options);
+    };
+    expect(await load('Art')).not.toContain('no students');
+    const from = ['--from', '2027-02-01'];
+    expect(await load('Drama', ...from)).toMatch(/slots +1 +0 +1\nWithdrawn:\n {2}slots: Art/);
+    expect(await load('Drama', ...from)).toBe(UNCHANGED);
   });
 
   it('reads a byte-order mark, and another encoding only when it is named', async (test) => {

@@ -104,7 +104,7 @@ export function createProgram(): Command {
       ),
     )
     .option('--complete', 'withdraw the students, accounts and slots left out')
-    .option('--withdraw-many', 'confirm a withdrawal that looks like a cut-off file')
+    .option('--withdraw-many', 'confirm a mass withdrawal or deletion')
     .option('--from <date>', "an Untis or aSc timetable's first day; else today", parse.parseDate)
     .addOption(new Option('--date-order <order>', 'how to read 03/04/2027').choices(DATE_ORDERS))
     .option('--encoding <name>', "the files' text encoding", parse.parseEncoding, 'utf-8')

@@ -1,6 +1,7 @@
 import type { SchoolDate } from '@/core/api/common';
 import type { School } from '@/core/api/profile';
 import type { WeekPattern } from '@/core/api/timetable';
+import { nearestInYear } from '@/core/schedule/calendar';
 import type { AcademicYear } from '@/core/schedule/calendar';
 
 import { nearestForm } from './spans';
@@ -45,6 +46,7 @@ export function weekFormOn(
 /** The school as the API gives it on that date. */
 export function schoolOn(details: SchoolDetails, date: SchoolDate): Omit<School, 'utcOffsets'> {
   const { id, name, attendanceThreshold, active, timeZone } = details;
-  const { workingDays } = weekFormOn(details, date);
-  return { id, name, attendanceThreshold, ...yearOn(details, date), workingDays, active, timeZone };
+  const year = yearOn(details, date);
+  const { workingDays } = weekFormOn(details, nearestInYear(date, year));
+  return { id, name, attendanceThreshold, ...year, workingDays, active, timeZone };
 }

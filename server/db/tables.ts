@@ -45,7 +45,14 @@ export type Tables = AccountTables &
       /** The hash of each password that the school has sent, newest first. */
       sentPasswords: Json;
     };
-    students: Identified & { name: string; rollNo: string; position: number; withdrawn: Flag };
+    students: Identified & {
+      name: string;
+      rollNo: string;
+      position: number;
+      withdrawn: Flag;
+      /** The date that the last row to change their classes gave. */
+      movedOn: SchoolDate | null;
+    };
     /** The class that a student was in, over time. */
     memberships: Identified & Span & InClass;
     links: InSchool & { accountId: string; studentId: string; relation: 'self' | 'parent' };

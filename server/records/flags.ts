@@ -10,7 +10,7 @@ export const loadFlagsSchema = z
   .strictObject({
     partial: flag.describe('The students, accounts and slots that a list leaves out stay.'),
     complete: flag.describe('They are withdrawn.'),
-    withdrawMany: flag.describe('Confirms a withdrawal that looks like a cut-off file.'),
+    withdrawMany: flag.describe('Confirms a mass withdrawal or deletion.'),
     dryRun: flag.describe('Answers as the load would, and changes nothing.'),
   })
   .refine(({ partial, complete }) => !(partial && complete), 'Give partial or complete, not both');

@@ -12,10 +12,15 @@ import {
   slot,
   student,
 } from '../testing/school';
-import { changesIn, emptyServer, entryIds, followEvents, oakServer } from '../testing/server';
+import {
+  changesIn,
+  childrenOf,
+  emptyServer,
+  entryIds,
+  followEvents,
+  oakServer,
+} from '../testing/server';
 import { loadRecords } from './load';
-
-const studentIds = (profile: any) => profile.students.map(({ id }: any) => id);
 
 describe('a load', () => {
   it('counts what it adds, changes and removes, and leaves the rest', async () => {
@@ -39,7 +44,7 @@ describe('a load', () => {
       attendance: '+0 ~0 -1',
       remarks: '+0 ~0 -1',
     });
-    expect(studentIds(await mother.get('/me'))).toEqual(['asha', 'ben']);
+    expect(await childrenOf(mother)).toEqual(['asha', 'ben']);
   });
 
   it('of the same document days later changes nothing, ends no session and raises nothing', async () => {
@@ -118,18 +123,19 @@ describe('links', () => {
     const { school, mother, sessionOf } = await oakServer();
     await mother.get('/students/asha/timetable');
     const links = [link('neighbour', 'asha'), { ...link('pupil', 'asha'), relation: 'self' }];
-    expect(changesIn(await school.load({ links }))).toEqual({ links: '+1 ~0 -1' });
+    await school.load({ links: [...links, link('mother', 'asha')] });
+    expect(changesIn(await school.load({ links }))).toEqual({ links: '+0 ~0 -1' });
     expect(await mother.outcome('GET', '/students/asha/timetable')).toBe('403 access_denied');
-    expect(studentIds(await mother.get('/me'))).toEqual(['ben']);
-    expect(studentIds(await (await sessionOf('neighbour')).get('/me'))).toEqual(['asha', 'chloe']);
+    expect(await childrenOf(mother)).toEqual(['ben']);
+    expect(await childrenOf(await sessionOf('neighbour'))).toEqual(['asha', 'chloe']);
   });
 
   it('stay if the document has no such list, and go when they are deleted', async () => {
     const { school, mother } = await oakServer();
     await school.load({ students: [student()] });
-    expect(studentIds(await mother.get('/me'))).toEqual(['asha', 'ben']);
+    expect(await childrenOf(mother)).toEqual(['asha', 'ben']);
     await school.load({ deleted: { links: [{ accountId: 'mother', studentId: 'ben' }] } });
-    expect(studentIds(await mother.get('/me'))).toEqual(['asha']);
+    expect(await childrenOf(mother)).toEqual(['asha']);
   });
 });
 
@@ -151,7 +157,7 @@ describe('an email', () => {
     const { school, sessionOf } = await oakServer();
     await school.load({
       accounts: [
-        account('mother', { email: 'pupil@oak.example' }),
+        account('mother', { email: 'pupil@oak.example', corrected: true }),
         account('pupil', { email: 'mother@oak.example' }),
       ],
     });

@@ -1,12 +1,14 @@
 import { expect, it } from 'vitest';
 
 import { account, entry, link, OAK, remark, slot, student } from '../testing/school';
-import { emptyServer, oakServer } from '../testing/server';
+import { changesIn, emptyServer, oakServer } from '../testing/server';
 
 const day = { studentId: 'asha', date: '2027-01-09', status: 'present' };
 
+type Case = [any, string, number | null, string | null, RegExp];
+
 // Each document, and the list, row, field and cause that it must be refused with.
-const CASES: [any, string, number | null, string | null, RegExp][] = [
+const CASES: Case[] = [
   [{ entrys: [] }, 'entrys', null, null, /not one of/],
   [{ entries: {} }, 'entries', null, null, /must be a list/i],
   [{ entries: [null] }, 'entries', 1, null, /expected object/],
@@ -36,6 +38,82 @@ const CASES: [any, string, number | null, string | null, RegExp][] = [
     'googleDomains',
     /another school/,
   ],
+  [{ school: { ...OAK, timeZone: 'IST' } }, 'school', null, 'timeZone', /abbreviation/],
+  [{ school: { ...OAK, attendanceThreshold: 0.9 } }, 'school', null, 'attendanceThreshold', /90/],
+  [
+    { school: { ...OAK, googleDomains: ['Yahoo.co.in'] } },
+    'school',
+    null,
+    'googleDomains',
+    /public/,
+  ],
+  [{ school: { ...OAK, weekNames: ['A', 'a'] } }, 'school', null, 'weekNames', /twice/],
+  [
+    { school: { ...OAK, academicYearStart: '2072-06-01', academicYearEnd: '2073-03-31' } },
+    'school',
+    null,
+    'academicYearStart',
+    /years from today/,
+  ],
+  [{ students: [student({ section: 'NULL' })] }, 'students', 1, 'section', /no value/],
+  [{ students: [student({ validFrom: '1900-01-01' })] }, 'students', 1, 'validFrom', /far outside/],
+  [{ entries: [entry({ topic: '#NAME?' })] }, 'entries', 1, 'topic', /spreadsheet/],
+  [{ entries: [entry({ date: '2026-01-05' })] }, 'entries', 1, 'date', /far outside/],
+  [{ entries: [entry({ homeworkDue: '2028-01-12' })] }, 'entries', 1, 'homeworkDue', /a year/],
+  [{ attendance: [{ ...day, date: '2028-01-09' }] }, 'attendance', 1, 'date', /far outside/],
+  [{ remarks: [remark({ createdAt: '2028-01-08T10:00:00Z' })] }, 'remarks', 1, 'createdAt', /far/],
+  [{ remarks: [remark({ readAt: '1970-01-01T00:00:00Z' })] }, 'remarks', 1, 'readAt', /far/],
+  [{ slots: [slot({ validTo: '2026-01-31' })] }, 'slots', 1, 'validTo', /far outside/],
+  [{ slots: [slot({ startTime: '01:00', endTime: '01:50' })] }, 'slots', 1, 'startTime', /13:00/],
+  [{ slots: [slot({ lastPeriod: 0 })] }, 'slots', 1, 'lastPeriod', /before period/],
+  [{ slots: [slot({ week: 'A' })] }, 'slots', 1, 'week', /weekNames/],
+  [{ weeks: [{ date: '2027-01-11', week: 'A' }] }, 'weeks', 1, 'week', /weekNames/],
+  [
+    { specialDays: [{ date: '2027-01-16', follows: 1, week: 'A' }] },
+    'specialDays',
+    1,
+    'week',
+    /weekNames/,
+  ],
+  [
+    { holidays: [{ date: '2027-01-12', endDate: '2028-01-13', title: 'Snow' }] },
+    'holidays',
+    1,
+    'endDate',
+    /200 days/,
+  ],
+  [
+    { holidays: [{ date: '2027-01-12', section: 'A', title: 'Trip' }] },
+    'holidays',
+    1,
+    'className',
+    /required/,
+  ],
+  [{ changes: [{ date: '2027-01-18' }] }, 'changes', 1, 'slotId', /className and period/],
+  [{ changes: [{ slotId: 'ghost', date: '2027-01-18' }] }, 'changes', 1, 'slotId', /"ghost"/],
+  [
+    { changes: [{ slotId: 'mon-1', date: '2027-01-18', startTime: '10:00' }] },
+    'changes',
+    1,
+    'endTime',
+    /10:00 to 09:15/,
+  ],
+  ...['********', '[REDACTED]', '$2b$10$abcdefghijk'].map((password): Case => [
+    { accounts: [account('x', { password })] },
+    'accounts',
+    1,
+    'password',
+    /masked/,
+  ]),
+  ...['x@oak.example\u200b', 'mailto:x@oak.example', 'x@oak,example', 'x@oak.example;'].map(
+    (email): Case => [
+      { accounts: [account('x', { email })] },
+      'accounts',
+      1,
+      'email',
+      /not an email/,
+    ],
+  ),
   [{ students: [student({ schoolId: 'elm' })] }, 'students', 1, 'schoolId', /"oak"/],
   [{ students: [student({ id: '__proto__' })] }, 'students', 1, 'id', /cannot be an id/],
   [{ students: [student({ name: ' ' })] }, 'students', 1, 'name', /empty/],
@@ -86,6 +164,8 @@ const CASES: [any, string, number | null, string | null, RegExp][] = [
   [{ entries: [entry({ slotId: null })] }, 'entries', 1, 'className', /no slotId/],
   [{ entries: [entry({ section: 'B' })] }, 'entries', 1, 'section', /Differs/],
   [{ entries: [entry()], deleted: { entries: ['e1'] } }, 'entries', 1, 'id', /also in deleted/],
+  [{ attendance: [day, { ...day, status: undefined }] }, 'attendance', 2, 'status', /required/],
+  [{ attendance: [day, { ...day, date: 'asha' }] }, 'attendance', 2, 'date', /real date/],
   [{ attendance: [day, day] }, 'attendance', 2, 'date', /Repeats row 1/],
   [{ attendance: [{ ...day, status: 'sick' }] }, 'attendance', 1, 'status', /"excused"/],
   [{ attendance: [day, { ...day, studentId: 'ghost' }] }, 'attendance', 2, 'studentId', /"ghost"/],
@@ -128,6 +208,25 @@ it('names the problems of several lists together, up to a thousand', async () =>
     `links, row 1, accountId: "y" is not among the school's accounts`,
   ]);
   expect((await refusal({ entries: Array(5000).fill({}) })).problems).toHaveLength(1000);
+});
+
+it('does not echo a long name', async () => {
+  const { school } = await oakServer();
+  const long = 'x'.repeat(90);
+  const message = await school.refusal({ [long]: [], entries: [{ ...entry(), [long]: 1 }] });
+  expect(message).toMatch(/^x{60}…: Is not one of .*\nentries, row 1, x{60}…: Is not a field/);
+});
+
+it('takes what only resembles a mistake', async () => {
+  const { school } = await oakServer();
+  const result = await school.load({
+    school: { ...OAK, timeZone: 'UTC', googleDomains: ['mail.oak.example'] },
+    students: [student({ id: 'x', name: 'Null', validFrom: '2016-06-01' })],
+    accounts: [account('x', { email: "o'né+1@schüle.example", password: '**secret**' })],
+    slots: [slot({ id: 'yoga', period: 0, startTime: '05:30', validTo: '9999-12-31' })],
+    remarks: [remark({ id: 'old', text: '#1 in class', createdAt: '2019-01-08T10:00:00Z' })],
+  });
+  expect(Object.keys(changesIn(result))).toHaveLength(5);
 });
 
 it('needs the school in the first document', async () => {

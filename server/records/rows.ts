@@ -82,6 +82,7 @@ export const rowSchemas = {
     previousName: name.nullish(),
     password: fields.password.optional(),
     disabled: z.boolean().optional(),
+    corrected: flag,
   }),
   students: z.strictObject({
     id,
@@ -144,6 +145,7 @@ export const rowSchemas = {
       test: flag,
       updatedAt: instantSchema.nullish(),
       wholeClass: flag,
+      corrected: flag,
     })
     .refine(
       (row) => !(row.homeworkDue && daysBetween(row.date, row.homeworkDue) > LONGEST_HOMEWORK_DAYS),

@@ -30,6 +30,12 @@ export function slot(fields: Partial<Rows<'slots'>[number]> = {}) {
   };
 }
 
+/** A Monday lesson of 8-A for Asha alone, since the year began. */
+export function groupSlot(fields: Partial<Rows<'slots'>[number]> = {}) {
+  const times = { period: 3, startTime: '10:30', endTime: '11:15', validFrom: '2026-06-01' };
+  return slot({ id: 'support', subject: 'Support', studentIds: ['asha'], ...times, ...fields });
+}
+
 export function entry(fields: Partial<Rows<'entries'>[number]> = {}) {
   return {
     id: 'e1',

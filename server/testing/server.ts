@@ -1,12 +1,16 @@
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { expect, onTestFinished } from 'vitest';
 
+import { lessonsOn } from '@/core/schedule/lessons';
+
 import { buildApp } from '../app';
 import type { AppOptions } from '../app';
 import { enrolSchool } from '../auth/school-keys';
 import { startSession } from '../auth/sessions';
 import { openDatabase } from '../db/open';
 import type { DatabaseSource } from '../db/open';
+import { loadRecords } from '../records/load';
+import type { LoadOptions } from '../records/load';
 import { freshSource } from './database';
 import { MONDAY_MORNING, PASSWORD, schoolRecords } from './school';
 
@@ -54,6 +58,12 @@ function clientOf(app: FastifyInstance, token?: string) {
     /** Partial unless told otherwise: in so small a school, one row looks like a full list. */
     load: (document: any, query = 'partial=true') =>
       ok('PUT', `/school/records?${query}`, document),
+    /** The message that a document must be refused with. */
+    async refusal(document: any, query = 'partial=true'): Promise<string> {
+      const { status, body } = await call('PUT', `/school/records?${query}`, document);
+      expect(status, JSON.stringify(document)).toBe(400);
+      return body.message;
+    },
   };
 }
 
@@ -84,6 +94,10 @@ export async function emptyServer({ source, ...options }: Options = {}) {
         await db.writeSchool(schoolId, (write) => startSession(write, accountId, time)),
       );
     },
+
+    /** Loads into Oak School with what only the command can say of its files. */
+    loadFiles: (document: any, loadOptions: LoadOptions) =>
+      loadRecords(db, 'oak', document, { now: () => time, omitted: 'stay', ...loadOptions }),
 
     async enrol(id: string, records: any = schoolRecords(id)) {
       const school = client(await enrolSchool(db, id));
@@ -117,6 +131,27 @@ export async function entryIds(
 ): Promise<string[]> {
   const { entries } = await client.get(`/students/${studentId}/diary?${query}`);
   return entries.map((entry: any) => entry.id);
+}
+
+export async function childrenOf(client: Client): Promise<string[]> {
+  return (await client.get('/me')).students.map((student: any) => student.id);
+}
+
+/** A date's lessons as the app would work them out. */
+export async function lessonsSeen(client: Client, studentId: string, date: string) {
+  const { school } = await client.get('/me');
+  return lessonsOn(
+    { school, timetable: await client.get(`/students/${studentId}/timetable`) },
+    date,
+  );
+}
+
+export async function subjectsSeen(client: Client, studentId: string, date: string) {
+  return (await lessonsSeen(client, studentId, date)).map((lesson) => lesson.subject);
+}
+
+export function notesIn({ notes }: any): string {
+  return notes.map((note: any) => note.cause).join('\n');
 }
 
 /** The lists that a load changed, such as `{ slots: '+1 ~0 -0' }`. */

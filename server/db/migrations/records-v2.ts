@@ -65,7 +65,7 @@ export const recordsV2 = [
   `create index "remarksByLooseId" on remarks (ltrim(lower(id), '0'), "schoolId")`,
 
   ...addColumns('schools', `fingerprint text`),
-  ...addColumns('students', `withdrawn integer not null default 0`),
+  ...addColumns('students', `withdrawn integer not null default 0`, `"movedOn" text`),
   ...addColumns(
     'accounts',
     `withdrawn integer not null default 0`,

@@ -1,6 +1,7 @@
 import { groupBy, idsOf } from '@/core/collections';
 
 import { findAll, findRows } from '../../db/bulk';
+import { isTakenBy, takersOf } from '../../db/classes';
 import { oneDay, overlap } from '../../db/spans';
 import type { Tables } from '../../db/tables';
 import type { Load } from '../context';
@@ -22,8 +23,9 @@ export async function findChangedStudents(load: Load): Promise<Set<string>> {
   if (changesCalendar(load) || plan.teachers.saved.some(({ before }) => before)) {
     return new Set(idsOf(await findAll(load, 'students')));
   }
-  const entries = touchedRows(plan, 'entries').map(({ classKey, date }) => ({
+  const entries = touchedRows(plan, 'entries').map(({ classKey, studentIds, date }) => ({
     classKey,
+    studentIds,
     ...oneDay(date),
   }));
   const touched = groupBy([...entries, ...(await findChangedSlots(load))], (row) => row.classKey);
@@ -35,7 +37,9 @@ export async function findChangedStudents(load: Load): Promise<Set<string>> {
     ),
     ...idsOf(
       members.filter((member) =>
-        touched.get(member.classKey)?.some((dates) => overlap(member, dates)),
+        touched
+          .get(member.classKey)
+          ?.some((row) => overlap(member, row) && isTakenBy(takersOf(row), member.id)),
       ),
     ),
   ]);

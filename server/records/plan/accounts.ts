@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { sql as raw } from 'kysely';
 
-import { byId, groupBy, idsOf } from '@/core/collections';
+import { byId, idsOf } from '@/core/collections';
 
-import { findAll, findRows, forValues } from '../../db/bulk';
+import { findRows, forValues } from '../../db/bulk';
 import type { Tables } from '../../db/tables';
 import type { Load } from '../context';
 import type { Row } from '../document';
@@ -12,8 +12,7 @@ import { sentPasswordsOf } from '../password-hashes';
 import { flagOf, keepingAbsent, planSave } from './compare';
 import { planOmission } from './omissions';
 import { addNote } from './plan';
-import { plannedStudents } from './planned';
-import { isRollAhead } from './students';
+import { countChildless, findAccountsInUse, isRollAhead } from './roll';
 
 type Account = Tables['accounts'];
 type AccountRow = Row<'accounts'>;
@@ -68,17 +67,6 @@ function skipRow(load: Load, row: AccountRow, index: number, before: Account | u
   planSave(load, 'accounts', index, before, { ...before, disabled, withdrawn: 1 });
 }
 
-/** An account is bound to go with its last child. */
-async function countChildless(load: Load, accounts: Account[]): Promise<number> {
-  const links = await findRows(load, 'links', 'accountId', idsOf(accounts));
-  const children = await plannedStudents(
-    load,
-    links.map((link) => link.studentId),
-  );
-  const kept = links.filter((link) => children.get(link.studentId)?.withdrawn === 0);
-  return accounts.length - groupBy(kept, (link) => link.accountId).size;
-}
-
 /** Reports each row whose email is taken. Returns the withdrawn accounts that give theirs up. */
 function claimEmails(
   load: Load,
@@ -129,8 +117,7 @@ export async function planAccounts(load: Load): Promise<void> {
       [...stored.values()].filter(({ withdrawn }) => !withdrawn).length -
       plan.accounts.saved.filter(({ before }) => before && !before.withdrawn).length,
     omitted: isRollAhead(load) ? 'stay' : load.intent.omitted,
-    findCurrent: async () =>
-      (await findAll(load, 'accounts')).filter(({ withdrawn }) => !withdrawn),
+    findCurrent: () => findAccountsInUse(load),
     nameOf: (account) => account.displayName,
     countExpected: (leftOut) => countChildless(load, leftOut),
   });

@@ -8,6 +8,7 @@ import type { InClass, Tables } from '../../db/tables';
 import type { Load } from '../context';
 import type { Row } from '../document';
 import { keepingAbsent, lacksColumn, planSave } from './compare';
+import { narrowed } from './groups';
 import { candidatesFor, describeAmbiguity, namesPeriod } from './lesson-names';
 import type { LessonsOfClass } from './lesson-names';
 import type { SlotForm } from './slot-forms';
@@ -21,6 +22,15 @@ const SLOTS_AT_A_TIME = 100;
 
 function placementIn({ className, section, classKey, subject, studentIds }: SlotForm): Placement {
   return { className, section, classKey, slotSubject: subject, studentIds };
+}
+
+/** The group of an entry on a date when its slot has no form. */
+function asCorrected(
+  { plan }: Load,
+  slotId: string | null,
+  studentIds: string | null,
+): Pick<Entry, 'studentIds'> {
+  return narrowed({ studentIds }, plan.correctedGroups.get(slotId ?? '') ?? { studentIds });
 }
 
 /** The slot that the row names, by its id or by its class and period. */
@@ -66,7 +76,9 @@ export function placeEntry(
 ): Placement | undefined {
   const form = formOn(forms, row.date);
   if (form) {
-    if (fitsClass(row, form)) return placementIn(form);
+    // An export gives its old entries the name that their class has now.
+    const isRepeat = stored?.slotId === slotId && stored.date === row.date;
+    if ((isRepeat ? forms : [form]).some((one) => fitsClass(row, one))) return placementIn(form);
     const wrong = fitsClass({ className: row.className }, form) ? 'section' : 'className';
     load.problems.add(
       'entries',
@@ -101,20 +113,21 @@ export function placeEntry(
         : { className, section: given.section ?? known?.section },
     ),
     slotSubject: known?.slotSubject ?? null,
-    studentIds: known?.studentIds ?? null,
+    ...asCorrected(load, slotId, known?.studentIds ?? null),
   };
 }
 
-/** Places anew the stored entries of slots that change, on the dates when the slot has a form. */
+/** Places anew the stored entries of slots that change. */
 export async function followSlots(load: Load): Promise<void> {
   const { plan, records } = load;
   let named: Set<string> | undefined;
-  for (const ids of chunksOf([...plan.slots.keys()], SLOTS_AT_A_TIME)) {
+  const slotIds = new Set([...plan.slots.keys(), ...plan.correctedGroups.keys()]);
+  for (const ids of chunksOf([...slotIds], SLOTS_AT_A_TIME)) {
     for (const entry of await findRows(load, 'entries', 'slotId', ids)) {
       named ??= new Set([...(records.entries ?? []), ...plan.entries.removed].map(({ id }) => id));
       const form = formOn(plan.slots.get(entry.slotId ?? '')?.after ?? [], entry.date);
-      if (form && !named.has(entry.id))
-        planSave(load, 'entries', null, entry, { ...entry, ...placementIn(form) });
+      const placed = form ? placementIn(form) : asCorrected(load, entry.slotId, entry.studentIds);
+      if (!named.has(entry.id)) planSave(load, 'entries', null, entry, { ...entry, ...placed });
     }
   }
 }

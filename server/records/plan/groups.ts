@@ -3,6 +3,7 @@ import { addDays } from '@/core/schedule/calendar';
 
 import { findRows } from '../../db/bulk';
 import { isTakenBy, storedTakers, takersOf } from '../../db/classes';
+import type { Histories } from '../../db/histories';
 import { EARLIEST, nearestForm, onwardsFrom, overlap } from '../../db/spans';
 import type { Span, Tables } from '../../db/tables';
 import type { Load } from '../context';
@@ -10,6 +11,7 @@ import type { Row } from '../document';
 import { alteredOn } from '../history';
 import { planSave } from './compare';
 import type { Revision } from './plan';
+import { plannedStudents } from './planned';
 import type { SlotForm } from './slot-forms';
 
 type Audience = Pick<SlotForm, 'studentIds'>;
@@ -31,8 +33,9 @@ export function newMembers(
 ): Map<string, string> {
   const joined = new Map<string, string>();
   for (const form of after) {
-    for (const old of before) {
-      const shared = overlap(form, old);
+    for (const [i, old] of before.entries()) {
+      // Entries from before a slot began go by its first form.
+      const shared = overlap(form, i > 0 ? old : { ...old, validFrom: EARLIEST });
       const dates = shared && overlap(shared, within);
       if (!dates) continue;
       const takers = takersOf(old);
@@ -64,6 +67,29 @@ function undoBackdating(
   }
 }
 
+/** A file has only an empty cell for a group whose last student has left. The group stays closed. */
+export async function keepEmptiedGroups(
+  load: Load,
+  rows: Row<'slots'>[],
+  stored: Histories<'slots'>,
+): Promise<void> {
+  const emptied = rows.flatMap((row) => {
+    const form =
+      !row.studentIds &&
+      !row.wholeClass &&
+      nearestForm(stored.get(row.id) ?? [], row.validFrom ?? load.today);
+    const members = form && takersOf(form);
+    return members ? { row, members } : [];
+  });
+  const students = await plannedStudents(
+    load,
+    emptied.flatMap(({ members }) => members),
+  );
+  for (const { row, members } of emptied) {
+    if (members.every((id) => students.get(id)?.withdrawn !== 0)) row.studentIds = members;
+  }
+}
+
 /** Takes a group's past back from those who were in it by mistake. */
 export async function correctGroups(
   load: Load,
@@ -88,9 +114,9 @@ export async function correctGroups(
     for (const { corrected, studentIds, validFrom } of rows) {
       if (!corrected) continue;
       const earlier = { validFrom: EARLIEST, validTo: validFrom ?? today };
-      revision.after = alteredOn(revision.after, earlier, (form) =>
-        narrowed(form, { studentIds: storedTakers(studentIds) }),
-      );
+      const group = { studentIds: storedTakers(studentIds) };
+      revision.after = alteredOn(revision.after, earlier, (form) => narrowed(form, group));
+      plan.correctedGroups.set(slotId, group);
     }
 
     const past = { validFrom: EARLIEST, validTo: addDays(today, -1) };

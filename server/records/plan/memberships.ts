@@ -15,7 +15,8 @@ import { addNote } from './plan';
 
 type Membership = Tables['memberships'];
 type Placing = Numbered<Row<'students'>> & InClass;
-type Student = { id: string; rows: Placing[]; before: Membership[] };
+type Student = { id: string; rows: Placing[]; before: Membership[]; movedOn?: string | null };
+export type StoredStudents = Map<string, Tables['students']>;
 export type StudentRows = Map<string, Numbered<Row<'students'>>[]>;
 
 /** A class is spelt as its other students have it, so only a list with them all respells it. */
@@ -35,17 +36,22 @@ async function spellingsOf(load: Load, rows: Placing[]): Promise<Map<string, Sch
   );
 }
 
+export function firstDated<Given extends Row<'students'>>(rows: Given[]): Given | undefined {
+  return inDateOrder(rows).find(({ validFrom }) => validFrom);
+}
+
 /** A row that gives a later date for a class that the student has by then. */
 type Restatement = { row: Placing; date: string; since: string; movedFrom: Membership | undefined };
 
 function restatementOf(
   { school, today }: Load,
-  { rows, before }: Student,
+  { rows, before, movedOn }: Student,
 ): Restatement | undefined {
-  const row = inDateOrder(rows).find(({ validFrom }) => validFrom);
+  const row = firstDated(rows);
   const date = row?.validFrom;
   const held = date ? formOn(before, date) : undefined;
-  if (!row || !date || held?.classKey !== row.classKey || held.validFrom === date) return undefined;
+  if (!row || !date || held?.classKey !== row.classKey || [held.validFrom, movedOn].includes(date))
+    return undefined;
   const since = held.validFrom;
   const isRecent =
     since > today ||
@@ -77,7 +83,11 @@ function postponements(load: Load, students: Student[]): Map<string, Membership>
   return postponed;
 }
 
-export async function planMemberships(load: Load, rowsById: StudentRows): Promise<void> {
+export async function planMemberships(
+  load: Load,
+  rowsById: StudentRows,
+  details: StoredStudents,
+): Promise<void> {
   const { schoolId, today } = load;
   const stored = await findHistories(load, 'memberships', rowsById.keys());
   const students = [...rowsById].map(([id, given]): Student => {
@@ -90,7 +100,7 @@ export async function planMemberships(load: Load, rowsById: StudentRows): Promis
         ...inClass(keepingAbsent(load, 'students', row, held, { className, section })),
       };
     });
-    return { id, rows, before };
+    return { id, rows, before, movedOn: details.get(id)?.movedOn };
   });
   const spellings = await spellingsOf(
     load,

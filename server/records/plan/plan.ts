@@ -49,6 +49,8 @@ export type Plan = RowPlans &
   HistoryPlans &
   Pick<LoadResult, 'skippedAccounts' | 'notes'> & {
     omissions: Omission[];
+    /** By slot, the only students who were ever in its group. */
+    correctedGroups: Map<string, Pick<Tables['slots'], 'studentIds'>>;
     /** The remarks that are unread again. */
     rewrittenRemarks: Set<string>;
   };
@@ -62,6 +64,7 @@ export function emptyPlan(): Plan {
     memberships: new Map(),
     slots: new Map(),
     omissions: [],
+    correctedGroups: new Map(),
     rewrittenRemarks: new Set(),
     skippedAccounts: [],
     notes: [],

@@ -1,29 +1,47 @@
 import type { SchoolDate } from '@/core/api/common';
-import { groupBy, idsOf } from '@/core/collections';
+import { groupBy } from '@/core/collections';
 import { addDays } from '@/core/schedule/calendar';
 
-import { findAll, findRows } from '../../db/bulk';
+import { findRows } from '../../db/bulk';
 import { classKey } from '../../db/classes';
-import { findHistories, historiesOf } from '../../db/histories';
-import { yearOn } from '../../db/school-details';
-import { formOn, LATEST, onwardsFrom } from '../../db/spans';
+import { findHistories } from '../../db/histories';
+import { EARLIEST, LATEST, onwardsFrom } from '../../db/spans';
 import type { Load } from '../context';
 import type { Row } from '../document';
-import { revise, sameHistory, without } from '../history';
+import { historyOf, revise, sameHistory, without } from '../history';
 import { lacksColumn, numbered } from './compare';
 import type { Numbered } from './compare';
-import { correctGroups } from './groups';
-import { planOmission, speaksFrom } from './omissions';
-import { contentOf, isExported, slotLabel } from './slot-forms';
+import { correctGroups, keepEmptiedGroups } from './groups';
+import { speaksFrom } from './omissions';
+import { contentOf, isExported } from './slot-forms';
 import type { SlotForm } from './slot-forms';
+import { planEnd, planWithdrawals } from './slot-withdrawals';
 import { keepWrittenLessons } from './written-today';
 
-export type SlotRow = Numbered<Row<'slots'>>;
+type SlotRow = Numbered<Row<'slots'>>;
 
 /** The classes that have a timetable, of those that get a new slot. */
 async function findTimetabled(load: Load, newRows: SlotRow[]): Promise<Set<string>> {
   const slots = await findRows(load, 'slots', 'classKey', newRows.map(classKey));
   return new Set(slots.map((slot) => slot.classKey));
+}
+
+/** This year's rows go on arriving after next year's timetable has, and must not undo it. */
+function keepingNextYear(
+  { school }: Load,
+  before: SlotForm[],
+  after: SlotForm[],
+  from: SchoolDate,
+): SlotForm[] {
+  const next = school.years.find((year) => year.academicYearStart > from)?.academicYearStart;
+  const yearEnd = school.years.findLast((year) => year.academicYearStart <= from)?.academicYearEnd;
+  const turns =
+    next &&
+    yearEnd &&
+    before.some(({ validTo }) => yearEnd <= validTo && from <= validTo && validTo < next);
+  if (!turns) return after;
+  const planned = without(before, { validFrom: EARLIEST, validTo: addDays(next, -1) });
+  return historyOf([...without(after, onwardsFrom(next)), ...planned]);
 }
 
 function revised(
@@ -43,7 +61,15 @@ function revised(
     validFrom: row.validFrom ?? exportStart,
     validTo: row.validTo,
   }));
-  const after = revise(before, statements, { today, reachesBack });
+  const lastDate = statements
+    .flatMap(({ validFrom, validTo }) => [validFrom, validTo])
+    .reduce<SchoolDate>((last, date) => (date && date > last ? date : last), today);
+  const after = keepingNextYear(
+    load,
+    before,
+    revise(before, statements, { today, reachesBack }),
+    lastDate,
+  );
 
   const end = before.at(-1)?.validTo ?? LATEST;
   const keepsEnd =
@@ -52,42 +78,6 @@ function revised(
     end !== LATEST &&
     end > speaksFrom(load, rows);
   return keepsEnd ? without(after, onwardsFrom(addDays(end, 1))) : after;
-}
-
-function planEnd(load: Load, id: string, before: SlotForm[], from: SchoolDate): void {
-  load.plan.slots.set(id, { index: null, before, after: without(before, onwardsFrom(from)) });
-}
-
-/** An export stands for the slots of the last export, and the office's rows for its own. */
-async function planWithdrawals(load: Load, allRows: SlotRow[], ofExport: boolean): Promise<void> {
-  const { intent, plan, school, today } = load;
-  const rows = allRows.filter(({ id }) => isExported(id) === ofExport);
-  if (ofExport ? !intent.timetable : rows.length === 0 && intent.timetable) return;
-  const from = ofExport ? (intent.timetable?.from ?? today) : speaksFrom(load, rows);
-  const { academicYearStart } = yearOn(school, from);
-  // The office's list may leave out what it has planned for later.
-  const currentOf = (forms: SlotForm[]): SlotForm | undefined =>
-    ofExport
-      ? forms.find(({ validTo }) => validTo >= from && (validTo !== today || from < today))
-      : formOn(
-          forms.at(-1)?.validTo === today ? [] : forms,
-          from > academicYearStart ? from : academicYearStart,
-        );
-
-  const named = new Set(idsOf(rows));
-  const withdrawn = await planOmission(load, {
-    list: 'slots',
-    named,
-    repeated: [...named].filter((id) => !plan.slots.has(id)).length,
-    omitted: ofExport ? 'withdraw' : intent.omitted,
-    findCurrent: async () =>
-      [...historiesOf(await findAll(load, 'slots'))].flatMap(([id, forms]) => {
-        const current = isExported(id) === ofExport && currentOf(forms);
-        return current ? { id, forms, current } : [];
-      }),
-    nameOf: ({ current }) => slotLabel(current),
-  });
-  for (const { id, forms } of withdrawn) planEnd(load, id, forms, from);
 }
 
 function dropUnchanged({ plan }: Load): void {
@@ -106,6 +96,7 @@ export async function planSlots(load: Load): Promise<void> {
     rows.filter(({ id }) => !stored.has(id)),
   );
 
+  await keepEmptiedGroups(load, rows, stored);
   for (const id of deleted) planEnd(load, id, stored.get(id) ?? [], today);
   for (const [id, own] of rowsById) {
     const before = stored.get(id) ?? [];
@@ -119,8 +110,8 @@ export async function planSlots(load: Load): Promise<void> {
   dropUnchanged(load);
   if (!records.slots) return;
 
-  await planWithdrawals(load, rows, true);
-  await planWithdrawals(load, rows, false);
+  await planWithdrawals(load, rows, 'export');
+  await planWithdrawals(load, rows, 'office');
   await keepWrittenLessons(load, rowsById);
   dropUnchanged(load);
 }

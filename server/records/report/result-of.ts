@@ -4,6 +4,7 @@ import type { Plan } from '../plan/plan';
 import { COUNTED } from '../result';
 import type { Counts, LoadResult } from '../result';
 import type { AccessChanges } from './access';
+import { noteDates } from './date-notes';
 import { countErased } from './erased';
 import { noteGroups, noteUnmatchedClasses } from './notes';
 
@@ -39,6 +40,7 @@ function countsOf(load: Load, list: (typeof COUNTED)[number]): Counts {
 /** What the plan comes to. It is the same whether or not the plan is then applied. */
 export async function resultOf(load: Load, { gained, lost }: AccessChanges): Promise<LoadResult> {
   const { omissions, skippedAccounts, notes } = load.plan;
+  noteDates(load);
   await noteGroups(load);
   await noteUnmatchedClasses(load);
   const counts = COUNTED.map((list) => [list, countsOf(load, list)]);

@@ -68,7 +68,7 @@ function judgeDistantDates(load: Load): void {
           list,
           index,
           field,
-          `${describeFarOff(load, date)}. Mend it, or leave it empty for none`,
+          `${describeFarOff(load, date)}. Mend it${field === 'date' || field === 'createdAt' ? '' : ', or leave it empty for none'}`,
         );
       });
     }

@@ -6,6 +6,7 @@ import { inDateOrder } from '../history';
 import { numbered } from '../plan/compare';
 import { addNote } from '../plan/plan';
 import { studentNames } from '../plan/planned';
+import { HANDFUL } from './omissions';
 
 // An id never passes to another person or record.
 
@@ -86,16 +87,21 @@ async function judgeRemarks(load: Load): Promise<void> {
   }
 }
 
-function judgeEntries({ plan, problems }: Load): void {
-  for (const { index, before, after } of plan.entries.saved) {
-    if (!before || before.date === after.date) continue;
+function judgeEntries({ plan, problems, today }: Load): void {
+  const replaced = plan.entries.saved.flatMap(({ index, before, after }) => {
+    if (!before || before.date === after.date) return [];
+    const isSameText =
+      before.topic === after.topic && (after.topic !== '' || before.homework === after.homework);
+    return isSameText ? [] : { index, before, after };
+  });
+  // A weekly export that is numbered from 1 again meets the same slots.
+  const idsRestart = replaced.filter(({ before }) => before.date < today).length > HANDFUL;
+  for (const { index, before, after } of replaced) {
     const isSameSlot =
       before.slotId === after.slotId &&
       (after.slotId !== null || before.classKey === after.classKey);
-    const isSameText =
-      before.topic === after.topic && (after.topic !== '' || before.homework === after.homework);
-    if (isSameSlot || isSameText) continue;
-    const cause = `"${after.id}" is an entry of ${classLabel(before)} on ${before.date}, and this has another slot, date and text`;
+    if (isSameSlot && !idsRestart) continue;
+    const cause = `"${after.id}" is an entry of ${classLabel(before)} on ${before.date}, and this has another ${isSameSlot ? '' : 'slot, '}date and text`;
     problems.add('entries', index, 'id', `${cause}. ${USE_NEW_ID}`);
   }
 }

@@ -2,13 +2,15 @@ import type { Load } from '../context';
 import type { AccessChanges } from '../report/access';
 import { judgeDates } from './dates';
 import { judgeDomains } from './domains';
-import { judgeGroups } from './groups';
+import { judgeOpenedSlots } from './groups';
 import { judgeIdentities } from './identities';
 import { judgeIds } from './ids';
 import { judgeLessons } from './lessons';
 import { judgeLinks } from './links';
 import { judgeOmissions } from './omissions';
 import { judgeSlots } from './slots';
+import { judgeStoredEntries } from './stored-entries';
+import { judgeStrayEntries } from './stray-entries';
 
 type Rule = (load: Load, access: AccessChanges) => void | Promise<void>;
 
@@ -17,7 +19,9 @@ const RULES: Rule[] = [
   judgeIdentities,
   judgeLinks,
   judgeOmissions,
-  judgeGroups,
+  judgeOpenedSlots,
+  judgeStoredEntries,
+  judgeStrayEntries,
   judgeSlots,
   judgeDates,
   judgeLessons,

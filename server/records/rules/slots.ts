@@ -81,7 +81,7 @@ async function judgeDoubleBookings(load: Load): Promise<void> {
     // Where courses already run side by side, one more is no surprise.
     if (!other || new Set(idsOf(others)).size > 1) continue;
     const wayOn =
-      'Delete the slot that this replaces. If both run, give each a group, list both, or add --partial';
+      'Delete the slot that this replaces, or send all slots with --complete. If both run, give each a group, list both, or add --partial';
     problems.add(
       'slots',
       index,
