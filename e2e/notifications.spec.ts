@@ -97,9 +97,10 @@ test("each of several notices can be opened, and a double lesson's work is one",
     ...entry(`leaves-${period}`, `ben-1-${period}`, TODAY, 'Trees', 'Collect five leaves'),
     subject: 'Nature',
   });
+  await office.load({ entries: [half(3)] });
   await office.load({
     remarks: [remark('kind', 'cara')],
-    entries: [half(3), half(4), TEST],
+    entries: [half(4), TEST],
     changes: [cancelled('cara-2-1')],
   });
   await app.button('3 more').click();

@@ -18,6 +18,7 @@ const AXIS_WIDTH = 38;
 const END_GAP = 6;
 const CARD_INSET = 2 * (GUTTER + 15);
 const ROOM_FOR_A_NAME = 28;
+const ROOM_FOR_A_PERCENT_SIGN = 21;
 const LABEL_HEIGHT = 16;
 const SHORTEST_BAR = 4;
 /** A bar under this percentage is too short to read, so its figure stands on it. */
@@ -61,7 +62,7 @@ export function MonthlyBars({ records, threshold }: Props): ReactNode {
                   <Text
                     variant="compact"
                     color={standingTone(month)}
-                  >{`${Math.round(month.percent)}%`}</Text>
+                  >{`${Math.round(month.percent)}${step < ROOM_FOR_A_PERCENT_SIGN ? '' : '%'}`}</Text>
                 ),
               frontColor: colors[standingTone(month)],
             }))}

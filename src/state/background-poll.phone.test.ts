@@ -12,13 +12,7 @@ const NEWS = {
       createdAt: '2027-01-11T09:00:00Z',
     },
   ],
-  entries: [
-    entry('leaves', 'ben-5-3', '2027-01-08', 'Trees', 'Collect five leaves', '2027-01-15'),
-    {
-      ...entry('leaves-too', 'ben-5-4', '2027-01-08', 'Trees', 'Collect five leaves', '2027-01-15'),
-      subject: 'Nature',
-    },
-  ],
+  entries: [entry('leaves', 'ben-5-3', '2027-01-08', 'Trees', 'Collect five leaves', '2027-01-15')],
 };
 const titles = () => phone.device.shown.map(({ content }) => content.title).sort();
 const tapOn = (title) => ({
@@ -35,6 +29,8 @@ test("the poll names the child, keeps the school's text off the lock screen, and
   await phone.signIn();
   expect([...phone.device.registeredTasks.values()]).toEqual([{ minimumInterval: 15 }]);
   await newsWhileClosed();
+  const secondHalf = { ...NEWS.entries[0], id: 'leaves-too', slotId: 'ben-5-4', subject: 'Nature' };
+  await phone.loadRecords({ entries: [secondHalf] });
   await phone.runBackgroundTask();
   expect(titles()).toEqual(['New homework for Ben', 'New remark for Cara']);
   expect(JSON.stringify(phone.device.shown)).not.toMatch(/private|five leaves/);
