@@ -117,9 +117,15 @@ function* inserts(
   const columns = Object.keys(rows[0] ?? {});
   const insert = `insert into "${table}" (${quoted(columns)})`;
   if (isPostgres(sql)) {
-    const source = `select ${quoted(columns)} from json_populate_recordset(null::"${table}", $1)`;
     for (const chunk of chunksOf(rows, ROWS_PER_PARAMETER)) {
-      yield CompiledQuery.raw(`${insert} ${source} ${end}`, [JSON.stringify(chunk)]);
+      // A list for each column, which PostgreSQL steps through side by side.
+      const lists = columns.map((column) => chunk.map((row) => row[column]));
+      const selected = lists.map((values, i) => {
+        const type = values.some((value) => typeof value === 'number') ? 'integer' : 'text';
+        return `json_array_elements_text($${i + 1})::${type}`;
+      });
+      const parameters = lists.map((values) => JSON.stringify(values));
+      yield CompiledQuery.raw(`${insert} select ${selected.join()} ${end}`, parameters);
     }
     return;
   }
