@@ -7,6 +7,8 @@ import type { ListName, Records, Row } from './document';
 import { inDateOrder } from './history';
 import type { Problems } from './problems';
 
+const MOST_ROWS_OF_ONE_ID = 200;
+
 const KEY_FIELD: Partial<Record<ListName, string>> = {
   links: 'studentId',
   holidays: 'date',
@@ -60,11 +62,27 @@ function checkSlotDates(slots: Row<'slots'>[], problems: Problems): void {
   }
 }
 
+function checkHistoryLengths(
+  records: Records,
+  list: 'students' | 'slots',
+  problems: Problems,
+): void {
+  const counts = new Map<string, number>();
+  records[list]?.forEach(({ id }, index) => {
+    const count = (counts.get(id) ?? 0) + 1;
+    counts.set(id, count);
+    if (count === MOST_ROWS_OF_ONE_ID + 1)
+      problems.add(list, index, 'id', `"${id}" has more than ${MOST_ROWS_OF_ONE_ID} rows`);
+  });
+}
+
 /** Each record is named once, and belongs to this school. */
 export function checkKeys(records: Records, schoolId: string, problems: Problems): void {
   if (records.school && records.school.id !== schoolId) {
     problems.add('school', null, 'id', `Must be "${schoolId}", the school being loaded`);
   }
   for (const list of LIST_NAMES) checkList(records, list, schoolId, problems);
+  checkHistoryLengths(records, 'students', problems);
+  checkHistoryLengths(records, 'slots', problems);
   checkSlotDates(records.slots ?? [], problems);
 }

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 
+import { datesBetween } from '@/core/schedule/calendar';
+
 import { account, entry, link, OAK, remark, slot, student } from '../testing/school';
 import { changesIn, emptyServer, oakServer } from '../testing/server';
 
@@ -117,6 +119,15 @@ const CASES: Case[] = [
   [{ students: [student({ schoolId: 'elm' })] }, 'students', 1, 'schoolId', /"oak"/],
   [{ students: [student({ id: '__proto__' })] }, 'students', 1, 'id', /cannot be an id/],
   [{ students: [student({ name: ' ' })] }, 'students', 1, 'name', /empty/],
+  [
+    {
+      students: datesBetween('2026-06-01', '2026-12-31').map((validFrom) => student({ validFrom })),
+    },
+    'students',
+    201,
+    'id',
+    /200 rows/,
+  ],
   [{ students: [student(), student()] }, 'students', 2, 'id', /Repeats row 1/],
   [{ accounts: [account('x', { email: 'nobody' })] }, 'accounts', 1, 'email', /not an email/],
   [{ accounts: [account('x', { password: 'short' })] }, 'accounts', 1, 'password', /at least 8/],

@@ -2,7 +2,7 @@ import { RecordsError } from './document';
 import type { RecordsProblem } from './document';
 
 /** Enough to mend a document by. Stopping here refuses a large, wholly wrong one quickly. */
-const MOST_PROBLEMS = 1000;
+export const MOST_PROBLEMS = 1000;
 
 const LONGEST_NAME = 60;
 const MOST_NAMED = 20;

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { HistoryTable } from '../../db/histories';
 import type { SchoolDetails } from '../../db/school-details';
 import type { Tables } from '../../db/tables';
-import { problemAt } from '../problems';
+import { MOST_PROBLEMS, problemAt } from '../problems';
 import type { LoadResult, WITHDRAWABLE } from '../result';
 
 /** A table comes after those that it refers to. */
@@ -72,7 +72,8 @@ export function emptyPlan(): Plan {
 }
 
 export function addNote({ plan }: Planned, ...note: Parameters<typeof problemAt>): void {
-  plan.notes.push(problemAt(...note));
+  const problem = problemAt(...note);
+  if (problem.row === null || plan.notes.length < MOST_PROBLEMS) plan.notes.push(problem);
 }
 
 /** Each row that the plan touches, as it was and as it will be. */
