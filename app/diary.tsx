@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AskAboutContext } from '@/components/diary/ask-about';
 import { DateBar } from '@/components/diary/DateBar';
@@ -17,11 +18,16 @@ import type { DiaryStackParams } from '@/hooks/routes';
 import { useAskAbout } from '@/hooks/use-ask-about';
 import { useDiaryDate } from '@/hooks/use-diary-date';
 import { announce } from '@/src/services/announce';
+import { useTextScale } from '@/src/theme/text-scale';
+
+/** With the largest text on the smallest phone, the week strip would leave no room for the page. */
+const CRAMPED_HEIGHT = 300;
 
 type Props = NativeStackScreenProps<DiaryStackParams, 'Diary'>;
 
 export function DiaryScreen({ navigation, route }: Props): ReactNode {
   const askAbout = useAskAbout();
+  const hasRoom = useWindowDimensions().height / useTextScale() > CRAMPED_HEIGHT;
   const { params } = route;
   const entryId = params?.entry;
 
@@ -58,7 +64,7 @@ export function DiaryScreen({ navigation, route }: Props): ReactNode {
             </Note>
           )}
           <DateBar date={date} isHome={isHome} onTurn={turnTo} />
-          <WeekStrip date={date} onPick={turnTo} marksWork />
+          {hasRoom && <WeekStrip date={date} onPick={turnTo} marksWork />}
         </>
       }
     >

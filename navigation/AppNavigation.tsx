@@ -14,6 +14,7 @@ import { linking } from './links';
 import { Navigators } from './Navigators';
 import { NoticeTaps } from './NoticeTaps';
 import { preloadHeavyParts } from './preload';
+import { TabPreloader } from './TabPreloader';
 
 const PRELOAD_DELAY_MS = 500;
 // A fixed title keeps children's names out of the browser's history.
@@ -52,6 +53,7 @@ export function AppNavigation(): ReactNode {
       <SiblingSwitcher />
       <NoticeBanner />
       {isReady && <NoticeTaps />}
+      {isReady && <TabPreloader />}
     </NavigationContainer>
   );
 }

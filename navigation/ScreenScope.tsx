@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { LinkParams } from '@/hooks/routes';
 import { StudentContext, useActiveStudent, useFamily } from '@/hooks/use-family';
@@ -8,6 +8,7 @@ import { chooseStudent } from '@/src/state/preferences';
 import { closeSwitcher } from '@/src/state/switcher';
 import { checkStudent } from '@/src/state/sync';
 import { showToast } from '@/src/state/toasts';
+import { ThemeContext, useTheme } from '@/src/theme/theme';
 
 // Long enough for the screen to have painted first.
 const CHECK_DELAY_MS = 250;
@@ -34,6 +35,8 @@ export function ScreenScope({ children }: Props): ReactNode {
 
   // Screens out of sight catch up after the one in view has painted.
   const lateStudent = useDeferredValue(active);
+  const theme = useTheme();
+  const lateTheme = useDeferredValue(theme);
   const student = linked ?? (isFocused || !students.includes(lateStudent) ? active : lateStudent);
 
   useEffect(() => {
@@ -47,11 +50,15 @@ export function ScreenScope({ children }: Props): ReactNode {
 
   return (
     <StudentContext value={student}>
-      <View style={styles.screen} inert={!isFocused}>
-        {children}
-      </View>
+      <ThemeContext value={isFocused ? theme : lateTheme}>
+        <View style={[styles.screen, !isFocused && styles.behind]}>{children}</View>
+      </ThemeContext>
     </StudentContext>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  // Phones detach a screen that is behind another. A browser would leave it in the keyboard's reach.
+  behind: Platform.select<object>({ web: { contentVisibility: 'hidden' }, default: {} }),
+});

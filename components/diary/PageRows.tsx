@@ -1,24 +1,28 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { breakLabel } from '@/core/rules/lesson-labels';
 import type { DiaryPage } from '@/core/rules/page';
 import type { PageLesson } from '@/core/rules/page-lesson';
+import { useRowsInSight } from '@/hooks/use-rows-in-sight';
 
+import { EntryTargetContext } from './entry-target';
 import { LessonView } from './LessonView';
 import { PaperRow } from './Paper';
 import { PeriodRow } from './PeriodRow';
 
 type Props = { page: DiaryPage; other: PageLesson[] };
 
+/** Keyed by place, so that a sibling's page reuses the views. */
 export function PageRows({ page, other }: Props): ReactNode {
+  const rows = useRowsInSight(page.rows, use(EntryTargetContext) !== undefined);
   return (
     <>
-      {page.rows.map((row) =>
+      {rows.map((row, place) =>
         row.kind === 'period' ? (
-          <PeriodRow key={row.key} page={page} period={row} />
+          <PeriodRow key={place} page={page} period={row} />
         ) : (
-          <PaperRow key={row.key} row={row}>
+          <PaperRow key={place} row={row}>
             <Text variant="small" color="muted">
               {breakLabel(row)}
             </Text>

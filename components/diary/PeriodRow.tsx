@@ -20,9 +20,9 @@ export function PeriodRow({ page, period }: Props): ReactNode {
   return (
     <PaperRow row={period}>
       {needsChoice(page, period) && <ChoiceLink isInDiary />}
-      {period.lessons.map((item) => (
+      {period.lessons.map((item, place) => (
         <LessonView
-          key={item.key}
+          key={place}
           item={item}
           bell={item === on ? bell : undefined}
           blank={isAhead && item.due.length > 0 ? undefined : blankLabel(page, period, item)}

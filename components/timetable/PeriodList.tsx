@@ -11,6 +11,7 @@ import type { PageLesson } from '@/core/rules/page-lesson';
 import type { BellState } from '@/core/schedule/bells';
 import { periodsOf, type Period } from '@/core/schedule/periods';
 import { useBell } from '@/hooks/use-bell';
+import { useRowsInSight } from '@/hooks/use-rows-in-sight';
 import { space } from '@/src/theme/spacing';
 import { useTextScale } from '@/src/theme/text-scale';
 import { themedStyles } from '@/src/theme/themed-styles';
@@ -84,7 +85,7 @@ function ListedPeriod({
       <View style={styles.lessons}>
         {period.lessons.map((item, index) => (
           <ListedLesson
-            key={item.key}
+            key={index}
             item={item}
             bell={item === on ? bell : undefined}
             hasTwin={period.lessons.some(
@@ -103,16 +104,17 @@ export function PeriodList({ page, detailed }: Props): ReactNode {
   const styles = useStyles();
   const scale = Math.min(useTextScale(), LARGEST_PERIOD_SCALE);
   const periods = periodsOf(page.rows);
+  const rows = useRowsInSight(detailed ? page.rows : periods);
   const width =
     Math.max(...periods.map((period) => periodLabel(period).length)) * SIGN_WIDTH * scale +
     space.sm;
   return (
     <View role="list">
-      {(detailed ? page.rows : periods).map((row) =>
+      {rows.map((row, place) =>
         row.kind === 'period' ? (
-          <ListedPeriod key={row.key} page={page} period={row} width={width} detailed={detailed} />
+          <ListedPeriod key={place} page={page} period={row} width={width} detailed={detailed} />
         ) : (
-          <Row key={row.key} role="listitem" spread style={[styles.pause, { paddingLeft: width }]}>
+          <Row key={place} role="listitem" spread style={[styles.pause, { paddingLeft: width }]}>
             <Text variant="small" color="muted">
               {breakLabel(row)}
             </Text>
