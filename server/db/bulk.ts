@@ -25,7 +25,6 @@ const KEYS = {
   deletedLinks: ['accountId', 'studentId'],
   teachers: ['id'],
   slots: ['id', 'validFrom'],
-  backdatedMembers: ['slotId', 'studentId'],
   entries: ['id'],
   changes: ['slotId', 'date'],
   holidays: ['date', 'classKey'],

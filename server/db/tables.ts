@@ -77,13 +77,6 @@ export type Tables = AccountTables &
         teacherId: string | null;
         studentIds: Json | null;
       };
-    /** Students whom a load added to a group's past, so that a correction can undo it. */
-    backdatedMembers: InSchool & {
-      slotId: string;
-      studentId: string;
-      validFrom: SchoolDate;
-      loadedOn: SchoolDate;
-    };
     changes: InSchool & Omit<LessonChange, 'cancelled'> & { cancelled: Flag };
     /** Class, `slotSubject` and `studentIds` are copied from the slot, and outlive it. */
     entries: Identified &

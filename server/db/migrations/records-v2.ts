@@ -117,9 +117,4 @@ export const recordsV2 = [
     "schoolId" text not null, "accountId" text not null, "studentId" text not null,
     "deletedOn" text not null,
     primary key ("studentId", "schoolId", "accountId"), ${OF_STUDENT})`,
-
-  `create table "backdatedMembers" (
-    "schoolId" text not null, "slotId" text not null, "studentId" text not null,
-    "validFrom" text not null, "loadedOn" text not null,
-    primary key ("slotId", "schoolId", "studentId"), ${OF_STUDENT})`,
 ];

@@ -1,28 +1,28 @@
-import { groupBy } from '@/core/collections';
 import { addDays } from '@/core/schedule/calendar';
 
-import { findRows } from '../../db/bulk';
 import { isTakenBy, storedTakers, takersOf } from '../../db/classes';
 import type { Histories } from '../../db/histories';
-import { EARLIEST, nearestForm, onwardsFrom, overlap } from '../../db/spans';
-import type { Span, Tables } from '../../db/tables';
+import { EARLIEST, nearestForm, overlap } from '../../db/spans';
+import type { Span } from '../../db/tables';
 import type { Load } from '../context';
 import type { Row } from '../document';
 import { alteredOn } from '../history';
-import { planSave } from './compare';
 import type { Revision } from './plan';
 import { plannedStudents } from './planned';
+import { keepsGroup } from './slot-forms';
 import type { SlotForm } from './slot-forms';
 
 type Audience = Pick<SlotForm, 'studentIds'>;
-
-/** Within this time a weekly slot has not come round again. */
-const UNDO_DAYS = 7;
 
 /** Those who are in both. */
 export function narrowed(a: Audience, b: Audience): Audience {
   const others = takersOf(b);
   return { studentIds: storedTakers(takersOf(a)?.filter((id) => isTakenBy(others, id)) ?? others) };
+}
+
+/** Entries from before a slot began go by its first form. */
+function reachOf(form: Span, index: number): Span {
+  return index > 0 ? form : { ...form, validFrom: EARLIEST };
 }
 
 /** The students whom `after` names on dates when `before` shut them out, each with the first. */
@@ -34,8 +34,7 @@ export function newMembers(
   const joined = new Map<string, string>();
   for (const form of after) {
     for (const [i, old] of before.entries()) {
-      // Entries from before a slot began go by its first form.
-      const shared = overlap(form, i > 0 ? old : { ...old, validFrom: EARLIEST });
+      const shared = overlap(form, reachOf(old, i));
       const dates = shared && overlap(shared, within);
       if (!dates) continue;
       const takers = takersOf(old);
@@ -47,24 +46,20 @@ export function newMembers(
   return joined;
 }
 
-/** A student who is put into a group's past and taken out again within days was never in it. */
-function undoBackdating(
-  load: Load,
-  revision: Revision<SlotForm>,
-  members: Tables['backdatedMembers'][],
-): void {
-  const { today, plan } = load;
-  const takes = (forms: SlotForm[], id: string): boolean =>
-    isTakenBy(takersOf(nearestForm(forms, today) ?? { studentIds: null }), id);
-  for (const member of members) {
-    const { studentId, validFrom, loadedOn } = member;
-    const isTakenOut = takes(revision.before, studentId) && !takes(revision.after, studentId);
-    if (!isTakenOut || loadedOn <= addDays(today, -UNDO_DAYS)) continue;
-    revision.after = alteredOn(revision.after, onwardsFrom(validFrom), (form) => ({
-      studentIds: storedTakers(takersOf(form)?.filter((id) => id !== studentId)),
-    }));
-    plan.backdatedMembers.removed.push(member);
-  }
+/**
+ * A newcomer joins from today, since an export may date every row from the start of the year.
+ * A row that makes it another group altogether is left for the rules to refuse.
+ */
+function closePast({ today }: Load, revision: Revision<SlotForm>): void {
+  revision.before.forEach((old, i) => {
+    const past = overlap(reachOf(old, i), { validFrom: EARLIEST, validTo: addDays(today, -1) });
+    if (!past) return;
+    revision.after = alteredOn(revision.after, past, (form) => {
+      const kept = narrowed(form, old);
+      const keepsOne = takersOf(kept)?.length !== 0 || takersOf(old)?.length === 0;
+      return form.studentIds && form.subject === old.subject && keepsOne ? kept : {};
+    });
+  });
 }
 
 /** A file has only an empty cell for a group whose last student has left. The group stays closed. */
@@ -90,45 +85,24 @@ export async function keepEmptiedGroups(
   }
 }
 
-/** Takes a group's past back from those who were in it by mistake. */
-export async function correctGroups(
-  load: Load,
-  rowsById: Map<string, Row<'slots'>[]>,
-): Promise<void> {
-  const { schoolId, plan, today } = load;
-  const groups = [...rowsById].filter(([, rows]) => rows.some((row) => row.studentIds));
-  const backdated = groupBy(
-    await findRows(
-      load,
-      'backdatedMembers',
-      'slotId',
-      groups.map(([id]) => id),
-    ),
-    (member) => member.slotId,
-  );
-  for (const [slotId, rows] of groups) {
+/** Only a row that says `corrected` gives a group's past to a student, or takes all of it back. */
+export function settleGroupPasts(load: Load, rowsById: Map<string, Row<'slots'>[]>): void {
+  const { plan, today } = load;
+  for (const [slotId, rows] of rowsById) {
     const revision = plan.slots.get(slotId);
-    if (!revision) continue;
-    const members = backdated.get(slotId) ?? [];
-    if (!rows.some((row) => row.validFrom)) undoBackdating(load, revision, members);
-    for (const { corrected, studentIds, validFrom } of rows) {
-      if (!corrected) continue;
+    if (revision && rows.every((row) => keepsGroup(load, row))) {
+      for (const old of revision.before) {
+        revision.after = alteredOn(revision.after, old, () => ({ studentIds: old.studentIds }));
+      }
+    }
+    if (!revision || !rows.some((row) => row.studentIds)) continue;
+    const corrections = rows.filter((row) => row.corrected);
+    if (corrections.length === 0) closePast(load, revision);
+    for (const { studentIds, validFrom } of corrections) {
       const earlier = { validFrom: EARLIEST, validTo: validFrom ?? today };
       const group = { studentIds: storedTakers(studentIds) };
       revision.after = alteredOn(revision.after, earlier, (form) => narrowed(form, group));
       plan.correctedGroups.set(slotId, group);
-    }
-
-    const past = { validFrom: EARLIEST, validTo: addDays(today, -1) };
-    for (const [studentId, validFrom] of newMembers(revision.before, revision.after, past)) {
-      const before = members.find((member) => member.studentId === studentId);
-      planSave(load, 'backdatedMembers', revision.index, before, {
-        schoolId,
-        slotId,
-        studentId,
-        validFrom,
-        loadedOn: today,
-      });
     }
   }
 }

@@ -13,7 +13,6 @@ export const ROW_TABLES = [
   'accounts',
   'links',
   'deletedLinks',
-  'backdatedMembers',
   'entries',
   'changes',
   'holidays',

@@ -32,6 +32,15 @@ export function coincide(a: SlotForm, b: SlotForm): boolean {
   );
 }
 
+export function isFromExport({ intent }: Load, row: Row<'slots'>): boolean {
+  return intent.timetable !== undefined && isExported(row.id);
+}
+
+/** Whether the row's file has no way to name students. */
+export function keepsGroup(load: Load, row: Row<'slots'>): boolean {
+  return !row.wholeClass && (isFromExport(load, row) || lacksColumn(load, 'slots', 'studentIds'));
+}
+
 /** What a row says of its slot, whose stored forms fill in what the row's file cannot say. */
 export function contentOf(
   load: Load,
@@ -40,7 +49,7 @@ export function contentOf(
 ): Omit<SlotForm, keyof Span> {
   const { id, className, weekday, period, startTime, endTime } = row;
   const stored = nearestForm(forms, row.validFrom ?? load.today);
-  const fromExport = load.intent.timetable !== undefined && isExported(id);
+  const fromExport = isFromExport(load, row);
   const { section, ...optional } = keepingAbsent(
     load,
     'slots',
@@ -60,7 +69,6 @@ export function contentOf(
   const schoolClass = inClass({ className, section });
   const keepsLength =
     stored && row.lastPeriod === undefined && lacksColumn(load, 'slots', 'lastPeriod');
-  const keepsGroup = !row.wholeClass && (fromExport || lacksColumn(load, 'slots', 'studentIds'));
   // An export that has only the short name leaves a full one as it is.
   const keepsName = fromExport && stored?.shortName === row.subject;
   return {
@@ -76,6 +84,7 @@ export function contentOf(
     endTime,
     ...optional,
     ...(keepsName && { subject: stored.subject, shortName: stored.shortName }),
-    studentIds: storedTakers(row.studentIds) ?? (keepsGroup && stored ? stored.studentIds : null),
+    studentIds:
+      storedTakers(row.studentIds) ?? (keepsGroup(load, row) && stored ? stored.studentIds : null),
   };
 }

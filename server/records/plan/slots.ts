@@ -11,9 +11,9 @@ import type { Row } from '../document';
 import { historyOf, revise, sameHistory, without } from '../history';
 import { lacksColumn, numbered } from './compare';
 import type { Numbered } from './compare';
-import { correctGroups, keepEmptiedGroups } from './groups';
+import { keepEmptiedGroups, settleGroupPasts } from './groups';
 import { speaksFrom } from './omissions';
-import { contentOf, isExported } from './slot-forms';
+import { contentOf, isFromExport } from './slot-forms';
 import type { SlotForm } from './slot-forms';
 import { planEnd, planWithdrawals } from './slot-withdrawals';
 import { keepWrittenLessons } from './written-today';
@@ -53,7 +53,7 @@ function revised(
   const { today, intent } = load;
   // A slot added to a timetable in use must not turn up on its past pages.
   const reachesBack = before.length === 0 && !rows.some((row) => timetabled.has(classKey(row)));
-  const replaces = intent.timetable && rows.every(({ id }) => isExported(id));
+  const replaces = rows.every((row) => isFromExport(load, row));
   // An export is dated, so that it also replaces what an earlier one planned.
   const exportStart = replaces ? (intent.timetable?.from ?? (reachesBack ? null : today)) : null;
   const statements = rows.map((row) => ({
@@ -106,7 +106,7 @@ export async function planSlots(load: Load): Promise<void> {
       after: revised(load, own, before, timetabled),
     });
   }
-  await correctGroups(load, rowsById);
+  settleGroupPasts(load, rowsById);
   dropUnchanged(load);
   if (!records.slots) return;
 

@@ -26,7 +26,7 @@ export async function noteGroups(load: Load): Promise<void> {
     const form = nearestForm(after, load.today);
     if (!form) continue;
     for (const [id, date] of joined) {
-      const past = date < load.today ? ', with its past entries' : '';
+      const past = date < load.today ? ', with its past entries' : `, from ${date}`;
       addNote(load, 'slots', index, 'studentIds', `${nameOf(id)} joins ${slotLabel(form)}${past}`);
     }
     for (const id of left.keys()) {

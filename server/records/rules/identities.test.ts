@@ -74,13 +74,18 @@ describe('an id', () => {
     ).toMatch(/only for 8 A/);
   });
 
-  it("of last week's entries is not this week's too", async () => {
+  it("of last week's entries or remarks is not this week's too", async () => {
     const { school } = await oakServer();
     const week = (date: string) =>
       Array.from({ length: 6 }, (_, i) => entry({ id: `w${i}`, date, topic: date }));
     await school.load({ entries: week('2027-01-04') });
     expect(await school.refusal({ entries: week('2027-01-11') })).toMatch(/another date and text/);
     await school.load({ entries: week('2027-01-11').slice(0, 1) });
+
+    const remarks = (date: string) =>
+      week(date).map(({ id }) => remark({ id, text: date, createdAt: `${date}T01:00:00Z` }));
+    await school.load({ remarks: remarks('2027-01-04') });
+    expect(await school.refusal({ remarks: remarks('2027-01-11') })).toMatch(/this is another/);
   });
 
   it('that differs from a stored one only in case or zeros is refused everywhere', async () => {

@@ -74,10 +74,13 @@ function judgeAccounts({ records, plan, problems }: Load): void {
 const USE_NEW_ID = 'Give a new record a new id. To replace the stored one, delete it first';
 
 async function judgeRemarks(load: Load): Promise<void> {
-  const reused = load.plan.remarks.saved.flatMap(({ index, before, after }) =>
-    before && before.studentId !== after.studentId && before.text !== after.text
-      ? { index, before, after }
-      : [],
+  const rewritten = load.plan.remarks.saved.flatMap(({ index, before, after }) =>
+    before && before.text !== after.text ? { index, before, after } : [],
+  );
+  const redated = rewritten.filter(({ before, after }) => before.createdAt !== after.createdAt);
+  const restarted = new Set(redated.length > HANDFUL ? redated : []);
+  const reused = rewritten.filter(
+    (change) => change.before.studentId !== change.after.studentId || restarted.has(change),
   );
   const ids = reused.flatMap(({ before, after }) => [before.studentId, after.studentId]);
   const nameOf = await studentNames(load, ids);
