@@ -39,7 +39,8 @@ async function setUp() {
             next: 'a new password',
           }
         : undefined;
-    return client.call(method, `${path}?date=2027-01-11`, method === 'PUT' ? {} : body);
+    const query = method === 'GET' ? '?date=2027-01-11' : '';
+    return client.call(method, path + query, method === 'PUT' ? {} : body);
   }
 
   const withId = routes.filter(({ url }) => url.includes(':'));
