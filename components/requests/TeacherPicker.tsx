@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Teacher } from '@/core/api/timetable';
+import { alphabetical } from '@/core/text/letters';
 import { useStudent } from '@/hooks/use-family';
 import { radius } from '@/src/theme/spacing';
 
@@ -37,21 +38,23 @@ export function TeacherPicker({ teachers, chosen, onChoose }: Props): ReactNode 
       />
       {isOpen && (
         <Sheet eyebrow={student.name} title="Choose a teacher" onClose={() => setIsOpen(false)}>
-          {teachers.map(({ id, name, subjects }) => (
-            <Card
-              key={id}
-              role="radio"
-              aria-checked={id === chosen?.id}
-              look={id === chosen?.id ? 'tinted' : 'plain'}
-              onPress={() => choose(id)}
-              style={styles.teacher}
-            >
-              <Text variant="strong">{name}</Text>
-              <Text variant="small" color="muted">
-                {subjects.join(', ')}
-              </Text>
-            </Card>
-          ))}
+          {[...teachers]
+            .sort((a, b) => alphabetical(a.name, b.name))
+            .map(({ id, name, subjects }) => (
+              <Card
+                key={id}
+                role="radio"
+                aria-checked={id === chosen?.id}
+                look={id === chosen?.id ? 'tinted' : 'plain'}
+                onPress={() => choose(id)}
+                style={styles.teacher}
+              >
+                <Text variant="strong">{name}</Text>
+                <Text variant="small" color="muted">
+                  {subjects.join(', ')}
+                </Text>
+              </Card>
+            ))}
         </Sheet>
       )}
     </>

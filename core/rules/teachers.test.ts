@@ -11,10 +11,10 @@ const art = (more) => [
   slot('art', 1, 2, 'Art', { teacherId: 'das', ...more }),
 ];
 
-test('teachers are offered by name, with what they teach this student', () => {
+test('teachers are offered with what they teach this student', () => {
   expect(offered({ slots: art() })).toEqual([
-    ['Mr Das', 'Art'],
     ['Mrs Rao', 'Mathematics'],
+    ['Mr Das', 'Art'],
   ]);
 });
 

@@ -3,7 +3,6 @@ import type { Teacher, Timetable } from '@/core/api/timetable';
 import { byId, oncePer } from '@/core/collections';
 import { nearestInYear } from '@/core/schedule/calendar';
 import type { StudentSchedule } from '@/core/schedule/courses';
-import { alphabetical } from '@/core/text/letters';
 import { distinct } from '@/core/text/text';
 
 const teachersById = oncePer(byId<Teacher>);
@@ -15,7 +14,7 @@ export function teacherName(
   return teachersById(teachers).get(id ?? '')?.name;
 }
 
-/** Whom the student has from today on, by name, each with what they teach this student. */
+/** Whom the student has from today on, each with what they teach this student. */
 export function currentTeachers(
   { school, timetable }: StudentSchedule,
   today: SchoolDate,
@@ -31,6 +30,5 @@ export function currentTeachers(
         slots.filter((slot) => slot.teacherId === teacher.id).map((slot) => slot.subject),
       ),
     }))
-    .filter((teacher) => teacher.active && teacher.subjects.length > 0)
-    .sort((a, b) => alphabetical(a.name, b.name));
+    .filter((teacher) => teacher.active && teacher.subjects.length > 0);
 }

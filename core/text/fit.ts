@@ -1,19 +1,23 @@
-// Widths in em of a bold sans-serif, rounded up. Anything else counts as a full square.
-const WIDTHS: [RegExp, number][] = [
-  [/\p{M}/u, 0],
-  [/[ijlI ']/, 0.3],
-  [/[frt1.,:()]/, 0.43],
-  [/[mwMW]/, 1],
-  [/[CGOQ&]/, 0.88],
-  [/[\p{Lu}0]/u, 0.73],
-  [/[\p{Ll}\d/+_-]/u, 0.63],
-];
+const WIDTHS = Object.entries({
+  "ijlI '": 0.3,
+  'frt1.,:()': 0.43,
+  '23456789/+_-': 0.63,
+  '0': 0.73,
+  'CGOQ&': 0.88,
+  mwMW: 1,
+});
+
+/** In em of a bold sans-serif, rounded up. A sign of a script without case counts as a full square. */
+function signWidth(sign: string): number {
+  const listed = WIDTHS.find(([signs]) => signs.includes(sign));
+  if (listed) return listed[1];
+  if (sign !== sign.toLowerCase()) return 0.73;
+  if (sign !== sign.toUpperCase()) return 0.63;
+  return /\p{M}/u.test(sign) ? 0 : 1;
+}
 
 function widthOf(text: string): number {
-  return Array.from(text).reduce(
-    (sum, sign) => sum + (WIDTHS.find(([kind]) => kind.test(sign))?.[1] ?? 1),
-    0,
-  );
+  return Array.from(text).reduce((sum, sign) => sum + signWidth(sign), 0);
 }
 
 /** Ends on a consonant, as a timetable's own short forms do: "Math.", "Geogr.". */

@@ -20,9 +20,11 @@ export function plainLetters(text: string): string {
     .replace(/[ßıłøđæœς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
-const collator = new Intl.Collator(undefined, { numeric: true });
+// Made on first use, since it loads the language's tables.
+let collator: Intl.Collator | undefined;
 
 /** Orders names as the phone's language does. */
 export function alphabetical(a: string, b: string): number {
+  collator ??= new Intl.Collator(undefined, { numeric: true });
   return collator.compare(a, b);
 }
