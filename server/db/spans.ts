@@ -1,5 +1,5 @@
 import type { SchoolDate, Validity } from '@/core/api/common';
-import { appliesOn } from '@/core/schedule/calendar';
+import { appliesOn, daysBetween } from '@/core/schedule/calendar';
 import type { AcademicYear } from '@/core/schedule/calendar';
 
 import type { Span } from './tables';
@@ -14,6 +14,10 @@ export function onwardsFrom(validFrom: SchoolDate): Span {
 
 export function oneDay(date: SchoolDate): Span {
   return { validFrom: date, validTo: date };
+}
+
+export function lengthOf(span: Span | undefined): number {
+  return span ? daysBetween(span.validFrom, span.validTo) + 1 : 0;
 }
 
 export function spanOfYear(year: AcademicYear): Span {

@@ -240,6 +240,14 @@ it('takes what only resembles a mistake', async () => {
   expect(Object.keys(changesIn(result))).toHaveLength(5);
 });
 
+it("takes the earlier years' records that an export still carries", async () => {
+  const { school } = await oakServer();
+  for (const dates of [['2026-03-02'], datesBetween('2024-12-01', '2026-01-31')]) {
+    const { counts } = await school.load({ attendance: dates.map((date) => ({ ...day, date })) });
+    expect(counts.attendance.added).toBe(dates.length);
+  }
+});
+
 it('needs the school in the first document', async () => {
   const school = await (await emptyServer()).enrol('oak', null);
   const { body } = await school.call('PUT', '/school/records', { students: [student()] });

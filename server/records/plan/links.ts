@@ -6,17 +6,23 @@ import { byKey, planRemoval, planSave } from './compare';
 import { addNote } from './plan';
 import { plannedStudents } from './planned';
 
-/** Remembers each link that is deleted by name, for as long as its student is stored. */
+/** Remembers each link that is deleted by name or with its account, for as long as its student is stored. */
 async function planDeletions(load: Load): Promise<void> {
   const { schoolId, records, today } = load;
-  const keys = records.deleted?.links ?? [];
+  const ofAccounts = await findRows(load, 'links', 'accountId', idsOf(load.plan.accounts.removed));
+  const keys = [...(records.deleted?.links ?? []), ...ofAccounts];
   const studentIds = keys.map((key) => key.studentId);
   const students = await plannedStudents(load, studentIds);
   const known = byKey(
     'deletedLinks',
     await findRows(load, 'deletedLinks', 'studentId', studentIds),
   );
-  const marks = keys.map((key) => ({ schoolId, ...key, deletedOn: today }));
+  const marks = keys.map(({ accountId, studentId }) => ({
+    schoolId,
+    accountId,
+    studentId,
+    deletedOn: today,
+  }));
   for (const [key, mark] of byKey('deletedLinks', marks)) {
     if (students.has(mark.studentId) && !known.has(key))
       planSave(load, 'deletedLinks', null, undefined, mark);

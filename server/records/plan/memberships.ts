@@ -36,6 +36,18 @@ async function spellingsOf(load: Load, rows: Placing[]): Promise<Map<string, Sch
   );
 }
 
+/** An export may date a student's row by their admission for good. A move then holds from today. */
+function withoutAdmissionDate<Given extends Row<'students'>>(
+  { today }: Load,
+  rows: Given[],
+  [first]: Membership[],
+): Given[] {
+  const [row] = rows;
+  const repeatsAdmission =
+    rows.length === 1 && first && row?.validFrom === first.validFrom && first.validFrom < today;
+  return repeatsAdmission && !row.corrected ? [{ ...row, validFrom: null }] : rows;
+}
+
 export function firstDated<Given extends Row<'students'>>(rows: Given[]): Given | undefined {
   return inDateOrder(rows).find(({ validFrom }) => validFrom);
 }
@@ -92,7 +104,7 @@ export async function planMemberships(
   const stored = await findHistories(load, 'memberships', rowsById.keys());
   const students = [...rowsById].map(([id, given]): Student => {
     const before = stored.get(id) ?? [];
-    const rows = given.map((row) => {
+    const rows = withoutAdmissionDate(load, given, before).map((row) => {
       const { className, section = '' } = row;
       const held = nearestForm(before, row.validFrom ?? today);
       return {

@@ -2,13 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { SchoolDate } from '@/core/api/common';
 import { compareText } from '@/core/collections';
-import { daysBetween } from '@/core/schedule/calendar';
 import type { AcademicYear } from '@/core/schedule/calendar';
 
 import { weekFormOn, yearOn } from '../../db/school-details';
 import type { SchoolDetails, WeekForm } from '../../db/school-details';
-import { ALWAYS, EARLIEST, onwardsFrom, overlap, spanOfYear } from '../../db/spans';
-import type { Span } from '../../db/tables';
+import { ALWAYS, EARLIEST, lengthOf, onwardsFrom, overlap, spanOfYear } from '../../db/spans';
 import { RecordsError } from '../document';
 import type { Records } from '../document';
 import { alteredOn } from '../history';
@@ -33,10 +31,6 @@ const DEFAULTS: Omit<SchoolDetails, 'id' | 'name'> = {
     },
   ],
 };
-
-function lengthOf(span: Span | undefined): number {
-  return span ? daysBetween(span.validFrom, span.validTo) + 1 : 0;
-}
 
 /** Dates that mostly overlap a stored year's correct that year. Any others are another year. */
 function withYear(years: AcademicYear[], given: AcademicYear): AcademicYear[] {

@@ -2,13 +2,33 @@ import { groupBy, idsOf } from '@/core/collections';
 
 import { findAll } from '../../db/bulk';
 import { classLabel, takersOf } from '../../db/classes';
-import { ALWAYS, nearestForm } from '../../db/spans';
+import { ALWAYS, formOn, nearestForm } from '../../db/spans';
 import type { Tables } from '../../db/tables';
 import type { Load } from '../context';
 import { newMembers } from '../plan/groups';
 import { addNote } from '../plan/plan';
 import { plannedForms, plannedStudents, studentNames } from '../plan/planned';
 import { slotLabel } from '../plan/slot-forms';
+
+/** Says how far back a move with a date in the past reaches. */
+export function noteDatedMoves(load: Load): void {
+  const { records, plan, today } = load;
+  for (const { index, before, after } of plan.memberships.values()) {
+    const row = records.students?.[index ?? -1];
+    const [from, to] = [formOn(before, today), formOn(after, today)];
+    if (!row?.validFrom || row.validFrom >= today || !from || !to || from.classKey === to.classKey)
+      continue;
+    const reach =
+      to.validFrom < today ? 'on past pages too' : 'today. To move the past too, set corrected';
+    addNote(
+      load,
+      'students',
+      index,
+      'validFrom',
+      `${row.name} moves from ${classLabel(from)} to ${classLabel(to)} ${reach}`,
+    );
+  }
+}
 
 /** Names who joins and who leaves each stored group. */
 export async function noteGroups(load: Load): Promise<void> {

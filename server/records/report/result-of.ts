@@ -4,9 +4,8 @@ import type { Plan } from '../plan/plan';
 import { COUNTED } from '../result';
 import type { Counts, LoadResult } from '../result';
 import type { AccessChanges } from './access';
-import { noteDates } from './date-notes';
 import { countErased } from './erased';
-import { noteGroups, noteUnmatchedClasses } from './notes';
+import { noteDatedMoves, noteGroups, noteUnmatchedClasses } from './notes';
 
 /** A record that changes with no row of its own is withdrawn, or marked as deleted. */
 function kindOf(index: number | null, wasStored: boolean): keyof Counts {
@@ -40,7 +39,7 @@ function countsOf(load: Load, list: (typeof COUNTED)[number]): Counts {
 /** What the plan comes to. It is the same whether or not the plan is then applied. */
 export async function resultOf(load: Load, { gained, lost }: AccessChanges): Promise<LoadResult> {
   const { omissions, skippedAccounts, notes } = load.plan;
-  noteDates(load);
+  noteDatedMoves(load);
   await noteGroups(load);
   await noteUnmatchedClasses(load);
   const counts = COUNTED.map((list) => [list, countsOf(load, list)]);

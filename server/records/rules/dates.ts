@@ -6,8 +6,13 @@ import { EARLIEST, LATEST } from '../../db/spans';
 import type { Load } from '../context';
 import type { ListName } from '../document';
 import { addNote } from '../plan/plan';
+import type { Change } from '../plan/plan';
+import { HANDFUL } from './omissions';
+
+type Dated = { date: SchoolDate };
 
 const YEAR_DAYS = 366;
+const SLIP_DAYS = 31;
 /** Longer than any summer holidays. */
 const BETWEEN_YEARS_DAYS = 120;
 
@@ -91,28 +96,45 @@ function judgeDistantDates(load: Load): void {
   }
 }
 
-/** Families see a day's records only inside an academic year. */
-function judgeDays(load: Load): void {
+/** Dates just outside the school's years are its holidays. Older ones may be its history. */
+function plausibilityOf(load: Load, outside: Change<Dated>[]): (change: Change<Dated>) => boolean {
   const { start, end } = yearsOf(load);
   const near = {
     validFrom: addDays(start, -BETWEEN_YEARS_DAYS),
     validTo: addDays(end, BETWEEN_YEARS_DAYS),
   };
+  const isHistory = new Set(outside.map(({ after }) => after.date)).size > HANDFUL;
+  const past = { validFrom: addDays(start, (isHistory ? -20 : -1) * YEAR_DAYS), validTo: start };
+  // These weeks, typed with last year's number.
+  const slips = {
+    validFrom: addDays(load.today, -YEAR_DAYS - SLIP_DAYS),
+    validTo: addDays(load.today, SLIP_DAYS - YEAR_DAYS),
+  };
+  return ({ before, after: { date } }) =>
+    appliesOn(near, date) ||
+    (!before && appliesOn(past, date) && (isHistory || !appliesOn(slips, date)));
+}
+
+/** Families see a day's records only inside an academic year. */
+function judgeDays(load: Load): void {
   const wayOn = "Mend the date, or load that academic year's dates first";
   for (const list of ['entries', 'changes', 'attendance'] as const) {
-    const unseen: (number | null)[] = [];
-    for (const { index, before, after } of load.plan[list].saved) {
-      const { date } = after;
-      if (before?.date === date || load.school.years.some((year) => isInYear(date, year))) continue;
-      if (appliesOn(near, date)) unseen.push(index);
-      else load.problems.add(list, index, 'date', `${describeFarOff(load, date)}. ${wayOn}`);
+    const saved: Change<Dated>[] = load.plan[list].saved;
+    const outside = saved.filter(
+      ({ before, after: { date } }) =>
+        before?.date !== date && !load.school.years.some((year) => isInYear(date, year)),
+    );
+    const [first] = outside;
+    if (!first) continue;
+    const isPlausible = plausibilityOf(load, outside);
+    for (const { index, after } of outside.filter((change) => !isPlausible(change))) {
+      load.problems.add(list, index, 'date', `${describeFarOff(load, after.date)}. ${wayOn}`);
     }
-    if (unseen.length === 0) continue;
-    const more = unseen.length > 1 ? `, as are ${unseen.length - 1} more` : '';
+    const more = outside.length > 1 ? `, as are ${outside.length - 1} more` : '';
     addNote(
       load,
       list,
-      unseen[0] ?? null,
+      first.index,
       'date',
       `Is in none of the school's academic years${more}. No page shows it`,
     );

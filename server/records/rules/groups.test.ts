@@ -81,6 +81,15 @@ describe('a slot for named students', () => {
     expect(await chloeSees()).toEqual([]);
   });
 
+  it('that was for the class does not show it a late entry unasked', async () => {
+    const { school } = await oakServer();
+    const slots = [groupSlot({ id: 'mon-1', validFrom: null })];
+    expect(await school.refusal({ slots, entries: [secret({ slotId: 'mon-1' })] })).toMatch(
+      /class would read this/,
+    );
+    await school.load({ slots, entries: [secret({ slotId: 'mon-1', wholeClass: true })] });
+  });
+
   it('must reach one of them', async () => {
     const { school } = await oakServer();
     expect(await school.refusal({ slots: [groupSlot({ studentIds: ['ben'] })] })).toMatch(

@@ -6,7 +6,6 @@ import { inDateOrder } from '../history';
 import { numbered } from '../plan/compare';
 import { addNote } from '../plan/plan';
 import { studentNames } from '../plan/planned';
-import { HANDFUL } from './omissions';
 
 // An id never passes to another person or record.
 
@@ -78,7 +77,7 @@ async function judgeRemarks(load: Load): Promise<void> {
     before && before.text !== after.text ? { index, before, after } : [],
   );
   const redated = rewritten.filter(({ before, after }) => before.createdAt !== after.createdAt);
-  const restarted = new Set(redated.length > HANDFUL ? redated : []);
+  const restarted = new Set(redated.length > 1 ? redated : []);
   const reused = rewritten.filter(
     (change) => change.before.studentId !== change.after.studentId || restarted.has(change),
   );
@@ -98,7 +97,7 @@ function judgeEntries({ plan, problems, today }: Load): void {
     return isSameText ? [] : { index, before, after };
   });
   // A weekly export that is numbered from 1 again meets the same slots.
-  const idsRestart = replaced.filter(({ before }) => before.date < today).length > HANDFUL;
+  const idsRestart = replaced.filter(({ before }) => before.date < today).length > 1;
   for (const { index, before, after } of replaced) {
     const isSameSlot =
       before.slotId === after.slotId &&

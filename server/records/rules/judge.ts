@@ -10,7 +10,8 @@ import { judgeLinks } from './links';
 import { judgeOmissions } from './omissions';
 import { judgeSlots } from './slots';
 import { judgeStoredEntries } from './stored-entries';
-import { judgeStrayEntries } from './stray-entries';
+import { judgeLateEntries, judgeStrayEntries } from './stray-entries';
+import { judgeYears } from './years';
 
 type Rule = (load: Load, access: AccessChanges) => void | Promise<void>;
 
@@ -22,7 +23,9 @@ const RULES: Rule[] = [
   judgeOpenedSlots,
   judgeStoredEntries,
   judgeStrayEntries,
+  judgeLateEntries,
   judgeSlots,
+  judgeYears,
   judgeDates,
   judgeLessons,
   judgeDomains,

@@ -96,6 +96,14 @@ it('needs confirming to drop many links, or to erase most of the school', async 
   await school.load({ deleted }, 'withdrawMany');
 });
 
+it("refuses next year's roll with no dates while this year runs", async () => {
+  const { school, setTime } = await schoolOfThirty();
+  const next = { ...roll(['d', 'c', 'b']), school: NEXT_YEAR };
+  expect(await school.refusal(next, 'complete')).toMatch(/would move Child c0.* today/);
+  setTime('2027-04-02T12:00:00Z');
+  await school.load(next, 'complete');
+});
+
 describe('a nightly export is not refused', () => {
   it('for new children, new names, moves, planned absences or old deletions', async () => {
     const { school } = await schoolOfThirty();

@@ -1,6 +1,8 @@
 import { groupBy } from '@/core/collections';
+import { addDays } from '@/core/schedule/calendar';
 
 import { classLabel } from '../../db/classes';
+import { formOn } from '../../db/spans';
 import type { Load } from '../context';
 import { describeNoLesson, isSubjectOf, namesPeriod } from '../plan/lesson-names';
 import { addNote } from '../plan/plan';
@@ -65,5 +67,23 @@ export async function judgeStrayEntries(load: Load): Promise<void> {
     } else if (missing && !after.slotId) {
       addNote(load, 'entries', index, 'period', `${missing}, so this shows under "Other"`);
     }
+  }
+}
+
+/** A late entry of a slot that is just becoming private may be the group's already. */
+export function judgeLateEntries({ plan, records, problems, today }: Load): void {
+  for (const { index, before, after } of plan.entries.saved) {
+    const revision =
+      !before && !after.studentIds && after.date <= today && plan.slots.get(after.slotId ?? '');
+    if (!revision || revision.before.length === 0 || revision.before.some(isPrivate)) continue;
+    const form = formOn(revision.after, addDays(today, 1));
+    if (!isPrivate(form) || records.entries?.[index ?? -1]?.wholeClass) continue;
+    const cause = `"${form.id}" is only for named students from ${form.validFrom}, so the class would read this`;
+    problems.add(
+      'entries',
+      index,
+      'date',
+      `${cause}. Give the slot an earlier validFrom, or set wholeClass`,
+    );
   }
 }
