@@ -11,12 +11,14 @@ jest.mock('@/src/state/clock', () => ({
 }));
 
 let renders = [];
+let commit = 0;
 
 function noteRenders(fiber, above) {
   const { tag, type, flags, alternate } = fiber;
   const hasRendered = Object.values(COMPONENT_TAGS).includes(tag) && flags & PERFORMED_WORK;
   const name = hasRendered && (type.displayName ?? (type.render ?? type).name);
-  if (hasRendered) renders.push({ name, props: fiber.memoizedProps, startedBy: above || name });
+  if (hasRendered)
+    renders.push({ name, commit, props: fiber.memoizedProps, startedBy: above || name });
   if (fiber.child === alternate?.child) return;
   for (let child = fiber.child; child; child = child.sibling) noteRenders(child, above || name);
 }
@@ -24,15 +26,18 @@ function noteRenders(fiber, above) {
 globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
   supportsFiber: true,
   inject: () => 1,
-  onCommitFiberRoot: (_, root) => noteRenders(root.current),
+  onCommitFiberRoot: (_, root) => {
+    commit++;
+    noteRenders(root.current);
+  },
 };
 
-async function untilQuiet() {
+export async function untilQuiet(quietMs = QUIET_MS) {
   const { queryClient } = jest.requireActual('@/src/state/query-client');
   let before;
   do {
     before = renders.length;
-    await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
+    await new Promise((resolve) => setTimeout(resolve, quietMs));
   } while (renders.length > before || queryClient.isFetching());
 }
 
