@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A sheet's slide can stall on the fake clock, pass for finished, and then move from under a click.
+    reducedMotion: 'reduce',
     // Five hours behind the test school, so that a date taken from the phone's zone shows up.
     timezoneId: 'America/Halifax',
     locale: 'en-GB',

@@ -38,7 +38,7 @@ function clippedText() {
 }
 
 test.describe('on every screen, sheet and dialog', () => {
-  test.use({ ...TOUR_SETTING, reducedMotion: 'reduce' });
+  test.use(TOUR_SETTING);
   test.slow();
 
   for (const colorScheme of ['light', 'dark']) {

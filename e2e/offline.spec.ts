@@ -122,7 +122,7 @@ test("a new school year starts clean, with last year's homework that is still du
   await app.signIn();
   await app.downloaded();
   const year = { academicYearStart: '2027-01-11', academicYearEnd: '2027-11-30' };
-  await office.load({ school: { ...mapleSchool().school, ...year } });
+  await office.load({ school: { ...mapleSchool().school, ...year, corrected: true } });
   const months = async () =>
     Object.keys(JSON.parse(await app.storage()))
       .flatMap((key) => /"asha","diary\/(.*)"/.exec(key)?.[1] ?? [])

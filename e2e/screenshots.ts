@@ -15,7 +15,7 @@ const SETTINGS = {
 
 for (const [setting, options] of Object.entries(SETTINGS)) {
   test.describe(() => {
-    test.use({ ...TOUR_SETTING, ...options, reducedMotion: 'reduce' });
+    test.use({ ...TOUR_SETTING, ...options });
     test(setting, async ({ app, office, page }) => {
       if (setting === 'large-text') await enlargeText(page);
       await tour(app, office, async (name) => {

@@ -5,7 +5,6 @@ test('the sheet closes by Escape, the scrim, a drag, its button and Back', async
   app,
   page,
 }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.signIn();
   await app.tab('Timetable');
   const closers = [

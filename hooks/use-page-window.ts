@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 
 import { useSwitcher } from '@/src/state/switcher';
@@ -16,8 +17,10 @@ export function usePageWindow(open: number, lastIndex: number): PageSlot[] {
   const student = useStudent();
   const settled = useDeferredValue(open, -Infinity);
   const isSameStudent = useDeferredValue(student.id) === student.id;
-  // Under the switcher the neighbours are let go, so that a switch has only one page to change.
-  const isCovered = useDeferredValue(useSwitcher((switcher) => switcher.isOpen));
+  // Under the switcher or another screen the neighbours are let go, so only one page has to follow.
+  const isUnderSwitcher = useSwitcher((switcher) => switcher.isOpen);
+  const isFocused = useIsFocused();
+  const isCovered = useDeferredValue(isUnderSwitcher || !isFocused);
 
   const anchor = Math.abs(open - settled) <= 1 ? settled : open;
   const first = Math.max(Math.min(open, anchor) - 1, 0);
