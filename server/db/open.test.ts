@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
 
 import { freshSource, POSTGRES_URL, runOnPostgres, temporaryFolder } from '../testing/database';
-import { account, link } from '../testing/school';
+import { account } from '../testing/school';
 import { emptyServer, oakServer } from '../testing/server';
 import { openDatabase } from './open';
 
@@ -15,6 +15,7 @@ it('migrates once when several servers start together', async () => {
   for (const { db } of servers) {
     expect(await db.reader.selectFrom('schemaVersion').selectAll().execute()).toEqual([
       { version: 1 },
+      { version: 2 },
     ]);
   }
 });
@@ -40,7 +41,7 @@ it("shares sessions between two servers, and a revocation reaches the other's ne
   const elsewhere = (await emptyServer({ source: db.source })).client(mother.token);
   const read = () => elsewhere.outcome('GET', '/students/asha/diary?date=2027-01-11');
   expect(await read()).toBe('200');
-  await school.load({ links: [link('pupil', 'asha')] });
+  await school.load({ deleted: { links: [{ accountId: 'mother', studentId: 'asha' }] } });
   expect(await read()).toBe('403 access_denied');
   await school.load({ accounts: [account('mother', { disabled: true })] });
   expect(await read()).toBe('403 account_disabled');
