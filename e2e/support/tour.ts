@@ -109,6 +109,8 @@ export async function tour(app, office, visit) {
   await app.more('Settings');
   await app.role('switch', 'Evening reminder').click();
   await stop('settings', app.button('Remind later'));
+  // Its message would cover the evening's Dashboard.
+  await app.role('switch', 'Evening reminder').click();
   await app.button(/^Change password/).click();
   await app.button('Save password').click();
   await stop('change-password', app.role('alert'));
