@@ -31,7 +31,7 @@ export function breakLabel({ title, startTime, endTime }: Break): string {
 }
 
 /** A lesson's hours where they changed for the day. Otherwise the margin has said them. */
-export function changedHours(item: PageLesson): Detail | undefined {
+function changedHours(item: PageLesson): Detail | undefined {
   const { lesson } = item;
   return lesson && isRetimed(item)
     ? { value: hoursLabel(lesson), usual: hoursLabel(lesson.slot), isChanged: true }

@@ -20,7 +20,7 @@ import { rememberShown } from './shown-entries';
 type Tally = Pick<ClassEntry, 'takers' | 'stamp'> & { month: Month };
 
 /** Dates compare as text, so the 31st serves as the end of any month. */
-export function spanOfMonth(month: Month): Span {
+function spanOfMonth(month: Month): Span {
   return { validFrom: `${month}-01`, validTo: `${month}-31` };
 }
 

@@ -44,7 +44,7 @@ export function isWorthTelling(event: SchoolEvent): event is Notice {
 }
 
 /** Refreshes what the events concern, each student once. */
-export async function refreshFor(events: SchoolEvent[]): Promise<void> {
+async function refreshFor(events: SchoolEvent[]): Promise<void> {
   const students = distinct(events.map(studentOf));
   const known = students.filter((student) => student !== undefined);
   await (known.length < students.length ? refreshFamily() : Promise.all(known.map(refreshStudent)));
