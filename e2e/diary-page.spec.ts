@@ -64,9 +64,20 @@ test('school text can be selected, and an address that starts with www is a link
   expect(await page.evaluate(() => String(getSelection()))).toBe('Friction');
 });
 
-test('a six-period day fits one screen', async ({ app }) => {
-  await app.signIn('/diary/2027-01-13');
-  await expect(app.period(6).getByText('No entry yet')).toBeInViewport({ ratio: 1 });
+test('a six-period day, written up and with homework, fits one screen', async ({ app, office }) => {
+  const date = '2027-01-06';
+  const entries = [1, 2, 3, 4, 5, 6].map((period) =>
+    entry(
+      `fit-${period}`,
+      `asha-3-${period}`,
+      date,
+      `Topic ${period}`,
+      period === 1 ? 'Page 9' : null,
+    ),
+  );
+  await office.load({ entries });
+  await app.signIn(`/diary/${date}`);
+  await expect(app.period(6).getByText('Topic 6')).toBeInViewport({ ratio: 1 });
 });
 
 test("a cover lesson has its entry's subject, and an empty entry is no entry", async ({
